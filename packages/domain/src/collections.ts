@@ -1,0 +1,47 @@
+import type { RateLimitUsage } from './core';
+import type { Line, Section } from './lyrics';
+import type { Member } from './members';
+import type { HandleReservation, Profile } from './profile';
+import type { Project } from './project';
+
+/** Every document repeats its id in a field, so that it stays addressable once cached. */
+export interface StoredDocument {
+  id: string;
+}
+
+export interface CollectionPath<Document extends StoredDocument> {
+  path: string;
+  /** Carries the document type for the compiler. Never set at runtime. */
+  documentType?: Document;
+}
+
+function defineRootCollection<Document extends StoredDocument>(
+  name: string
+): CollectionPath<Document> {
+  return { path: name };
+}
+
+function defineUserCollection<Document extends StoredDocument>(
+  name: string
+): (uid: string) => CollectionPath<Document> {
+  return (uid) => ({ path: `users/${uid}/${name}` });
+}
+
+function defineProjectCollection<Document extends StoredDocument>(
+  name: string
+): (projectId: string) => CollectionPath<Document> {
+  return (projectId) => ({ path: `projects/${projectId}/${name}` });
+}
+
+/** The path and document type of every Firestore collection. */
+export const COLLECTIONS = {
+  profiles: defineRootCollection<Profile>('profiles'),
+  handles: defineRootCollection<HandleReservation>('handles'),
+  projects: defineRootCollection<Project>('projects'),
+
+  members: defineProjectCollection<Member>('members'),
+  sections: defineProjectCollection<Section>('sections'),
+  lines: defineProjectCollection<Line>('lines'),
+
+  rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
+};

@@ -1,0 +1,37 @@
+/**
+ * Every reason for which the server refuses a request, with its gRPC status code.
+ * `src/locales/en/errors.json` holds the user's wording for each reason.
+ */
+export const STATUS_CODE_BY_ERROR_REASON = {
+  unauthenticated: 'unauthenticated',
+  invalidRequest: 'invalid-argument',
+  rateLimited: 'resource-exhausted',
+
+  profileRequired: 'permission-denied',
+  accountDeleted: 'permission-denied',
+  handleTaken: 'already-exists',
+
+  notMember: 'permission-denied',
+  notOwner: 'permission-denied',
+  projectDeleted: 'failed-precondition',
+  projectIdTaken: 'already-exists',
+} as const;
+
+export type ErrorReason = keyof typeof STATUS_CODE_BY_ERROR_REASON;
+
+/** The `details` of a callable's error. */
+export interface ErrorDetails {
+  reason: ErrorReason;
+  /** Epoch milliseconds from which the same request can succeed. */
+  retryAt?: number;
+}
+
+export function isErrorDetails(value: unknown): value is ErrorDetails {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'reason' in value &&
+    typeof value.reason === 'string' &&
+    value.reason in STATUS_CODE_BY_ERROR_REASON
+  );
+}

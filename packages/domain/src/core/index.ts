@@ -1,0 +1,6 @@
+export * from './callableContract';
+export * from './errors';
+export * from './identifiers';
+export * from './limits';
+export * from './positions';
+export * from './text';

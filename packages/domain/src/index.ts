@@ -1,0 +1,6 @@
+export * from './collections';
+export * from './core';
+export * from './lyrics';
+export * from './members';
+export * from './profile';
+export * from './project';

@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './handles';
+export * from './searchIndex';
+export * from './types';

@@ -1,0 +1,3 @@
+export * from './buildProject';
+export * from './callables';
+export * from './types';
