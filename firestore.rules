@@ -1,0 +1,63 @@
+rules_version = '2';
+
+// A document either has one owner, who alone writes it, or only the server writes it.
+// Whatever no rule below allows is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    // A deleted account's ID token stays valid for up to an hour, but its profile is gone.
+    function hasProfile() {
+      return request.auth != null
+        && exists(/databases/$(database)/documents/profiles/$(request.auth.uid));
+    }
+
+    function isMember(projectId) {
+      return request.auth != null
+        && exists(/databases/$(database)/documents/projects/$(projectId)/members/$(request.auth.uid));
+    }
+
+    function canWriteAs(uid) {
+      return isUser(uid) && hasProfile();
+    }
+
+    function hasExactFields(data, fieldNames) {
+      return data.keys().hasAll(fieldNames) && data.keys().hasOnly(fieldNames);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isOptionalId(value) {
+      return value == null || isText(value, 128);
+    }
+
+    match /profiles/{uid} {
+      allow get: if isUser(uid) || (hasProfile() && resource.data.searchable == true);
+      allow list: if hasProfile() && resource.data.searchable == true && request.query.limit <= 50;
+    }
+
+    match /projects/{projectId} {
+      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
+
+      match /{collectionName}/{documentId} {
+        allow read: if isMember(projectId) && collectionName in [
+          'members', 'sections', 'lines', 'lineRevisions', 'versions', 'splitProposals',
+          'moodItems', 'mediaAssets', 'presence'
+        ];
+      }
+    }
+
+    match /users/{uid} {
+      match /{collectionName}/{documentId} {
+        allow read: if isUser(uid) && collectionName in [
+          'folders', 'catalogEntries', 'ideas', 'mediaAssets', 'privateNotes', 'translations',
+          'settings', 'blockedProfiles', 'assistantMessages', 'splitAgreements', 'rateLimits'
+        ];
+      }
+    }
+  }
+}

@@ -1,0 +1,10 @@
+import { createProfileFunctions } from './profile';
+import { createProjectFunctions } from './project';
+
+/** Returns every Cloud Function by its deployed name. */
+export function createFunctions(): Record<string, unknown> {
+  return {
+    ...createProfileFunctions(),
+    ...createProjectFunctions(),
+  };
+}

@@ -1,0 +1,8 @@
+import { saveProfileCallable } from '@couplet/domain';
+
+import { implementAuthCallable, type CallableFunctions } from '../core';
+import { saveProfile } from './saveProfile';
+
+export function createProfileFunctions(): CallableFunctions {
+  return implementAuthCallable(saveProfileCallable, saveProfile);
+}
