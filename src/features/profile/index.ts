@@ -1,0 +1,2 @@
+export { OwnProfileContext, useOwnProfile } from './hooks/useOwnProfile';
+export { defineOwnProfileQuery } from './services/ownProfile';

@@ -1,0 +1,13 @@
+import type { ProjectDetails } from '@couplet/domain';
+
+import { i18n } from '@/lib/i18n';
+
+/** The details that are set, such as ["A minor", "92 BPM", "Pop"]. */
+export function listDetailLabels({ musicalKey, bpm, genre }: ProjectDetails): string[] {
+  return [
+    musicalKey &&
+      i18n.t(`key.${musicalKey.mode}`, { ns: 'music', tonic: musicalKey.tonic }),
+    bpm === null ? null : i18n.t('bpm', { ns: 'music', bpm }),
+    genre && i18n.t(`genres.${genre}`, { ns: 'music' }),
+  ].filter((label) => label !== null);
+}

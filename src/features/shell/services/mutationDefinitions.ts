@@ -1,0 +1,8 @@
+import { createProjectMutation, updateProjectDetailsMutation } from '@/features/project';
+import type { SessionMutation } from '@/lib/session';
+
+/** Every kind of queued write. The queue needs them at start-up to replay what it stored. */
+export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
+  createProjectMutation,
+  updateProjectDetailsMutation,
+];

@@ -1,0 +1,2 @@
+export * from './DependenciesContext';
+export * from './types';

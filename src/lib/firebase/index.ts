@@ -1,0 +1,4 @@
+export * from './callFunction';
+export * from './documents';
+export * from './requestFailure';
+export * from './types';

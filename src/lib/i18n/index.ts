@@ -1,0 +1,3 @@
+export * from './dates';
+export * from './errorMessages';
+export * from './i18n';

@@ -1,0 +1,4 @@
+export * from './liveQueries';
+export * from './loadable';
+export * from './ownDocuments';
+export * from './useLiveQuery';

@@ -1,0 +1,50 @@
+import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { monitorConnection } from './monitorConnection';
+import { SessionContext } from './SessionContext';
+import type { Session } from './types';
+
+interface SessionProviderProps {
+  session: Session;
+  children: ReactNode;
+}
+
+/** Starts the queue only after the restore, because acknowledgements write to the cache. */
+function RestoredSession({ session, children }: SessionProviderProps): ReactNode {
+  const isRestoring = useIsRestoring();
+  useEffect(
+    () => (isRestoring ? undefined : monitorConnection(session)),
+    [isRestoring, session]
+  );
+  return isRestoring ? null : <SessionContext value={session}>{children}</SessionContext>;
+}
+
+/** Restores the account's cached queries, then renders `children` and starts syncing. */
+export function SessionProvider({
+  session,
+  children,
+}: SessionProviderProps): ReactElement {
+  const persistOptions = useMemo(
+    () => ({
+      maxAge: Infinity,
+      dehydrateOptions: { shouldDehydrateMutation: () => false },
+      persister: createSyncStoragePersister({
+        key: 'queryCache',
+        storage: session.storage.stringStorage,
+      }),
+    }),
+    [session]
+  );
+  return (
+    <PersistQueryClientProvider
+      key={session.uid}
+      client={session.queryClient}
+      persistOptions={persistOptions}
+    >
+      <RestoredSession session={session}>{children}</RestoredSession>
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './createSession';
+export * from './hooks';
+export * from './SessionProvider';
+export * from './types';

@@ -1,0 +1,2 @@
+export * from './createJsonStorage';
+export * from './types';

@@ -1,0 +1,2 @@
+export * from './MutationQueue';
+export * from './mutations';
