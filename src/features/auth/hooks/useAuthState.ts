@@ -1,0 +1,36 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { useEffect, useState } from 'react';
+
+import { useDependencies } from '@/lib/dependencies';
+
+import { readLastUid, writeLastUid } from '../services/lastUid';
+
+export type AuthState =
+  { status: 'restoring' } | { status: 'signedOut' } | { status: 'signedIn'; uid: string };
+
+function readInitialState(): AuthState {
+  const uid = readLastUid();
+  return uid === null ? { status: 'restoring' } : { status: 'signedIn', uid };
+}
+
+/**
+ * Starts from the last signed-in uid, because Auth asks the server before it reports a
+ * restored user. Auth's answer then confirms or replaces that state.
+ */
+export function useAuthState(): AuthState {
+  const { auth } = useDependencies().firebase;
+  const [authState, setAuthState] = useState(readInitialState);
+
+  useEffect(
+    () =>
+      onAuthStateChanged(auth, (user) => {
+        writeLastUid(user?.uid ?? null);
+        setAuthState(
+          user ? { status: 'signedIn', uid: user.uid } : { status: 'signedOut' }
+        );
+      }),
+    [auth]
+  );
+
+  return authState;
+}

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AuthGate } from './AuthGate';
+import { ProfileGate } from './ProfileGate';
+import { SessionComponents } from './SessionComponents';
+
+/**
+ * The gates render Sign in and Profile setup in place of the stack and never redirect, so
+ * the router keeps the requested route and opens it once the stack mounts.
+ */
+export function AppLayout(): ReactElement {
+  return (
+    <AuthGate>
+      <ProfileGate>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+        <SessionComponents />
+      </ProfileGate>
+    </AuthGate>
+  );
+}

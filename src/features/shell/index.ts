@@ -1,0 +1,3 @@
+export { AppLayout } from './components/AppLayout';
+export { RootLayout } from './components/RootLayout';
+export { TabsLayout } from './components/TabsLayout';
