@@ -52,6 +52,27 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
+      // Rules cannot walk a tree, so the app checks depth and tolerates cycles when reading.
+      match /folders/{folderId} {
+        function isValidFolder(folder) {
+          return hasExactFields(folder, ['id', 'name', 'parentId', 'createdAt', 'deletedAt'])
+            && folder.id == folderId
+            && isText(folder.name, 100) && folder.name.size() > 0
+            && isOptionalId(folder.parentId) && folder.parentId != folderId
+            && folder.createdAt is int
+            && (folder.deletedAt == null || folder.deletedAt is int);
+        }
+
+        allow create, update: if canWriteAs(uid) && isValidFolder(request.resource.data);
+      }
+
+      match /catalogEntries/{projectId} {
+        allow create, update: if canWriteAs(uid)
+          && hasExactFields(request.resource.data, ['id', 'folderId'])
+          && request.resource.data.id == projectId
+          && isOptionalId(request.resource.data.folderId);
+      }
+
       match /{collectionName}/{documentId} {
         allow read: if isUser(uid) && collectionName in [
           'folders', 'catalogEntries', 'ideas', 'mediaAssets', 'privateNotes', 'translations',

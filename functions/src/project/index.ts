@@ -1,12 +1,31 @@
-import { createProjectCallable, updateProjectDetailsCallable } from '@couplet/domain';
+import {
+  createProjectCallable,
+  deleteProjectCallable,
+  duplicateProjectCallable,
+  restoreProjectCallable,
+  updateProjectDetailsCallable,
+} from '@couplet/domain';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-import { implementCallable, type CallableFunctions } from '../core';
+import { implementCallable } from '../core';
 import { createProject } from './createProject';
+import { duplicateProject } from './duplicateProject';
+import { deleteProject, restoreProject } from './projectDeletion';
+import { purgeExpiredProjects } from './purgeProject';
 import { updateProjectDetails } from './updateProjectDetails';
 
-export function createProjectFunctions(): CallableFunctions {
+export { purgeProject } from './purgeProject';
+
+export function createProjectFunctions(): Record<string, unknown> {
   return {
     ...implementCallable(createProjectCallable, createProject),
     ...implementCallable(updateProjectDetailsCallable, updateProjectDetails),
+    ...implementCallable(deleteProjectCallable, deleteProject),
+    ...implementCallable(restoreProjectCallable, restoreProject),
+    ...implementCallable(duplicateProjectCallable, duplicateProject),
+    purgeExpiredProjects: onSchedule(
+      { schedule: 'every day 03:00', timeoutSeconds: 1800, retryCount: 3 },
+      () => purgeExpiredProjects(Date.now())
+    ),
   };
 }

@@ -1,3 +1,4 @@
+import type { CatalogEntry, Folder } from './catalog';
 import type { RateLimitUsage } from './core';
 import type { Line, Section } from './lyrics';
 import type { Member } from './members';
@@ -43,5 +44,7 @@ export const COLLECTIONS = {
   sections: defineProjectCollection<Section>('sections'),
   lines: defineProjectCollection<Line>('lines'),
 
+  folders: defineUserCollection<Folder>('folders'),
+  catalogEntries: defineUserCollection<CatalogEntry>('catalogEntries'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

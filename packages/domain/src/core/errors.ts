@@ -14,6 +14,7 @@ export const STATUS_CODE_BY_ERROR_REASON = {
   notMember: 'permission-denied',
   notOwner: 'permission-denied',
   projectDeleted: 'failed-precondition',
+  retentionExpired: 'failed-precondition',
   projectIdTaken: 'already-exists',
 } as const;
 

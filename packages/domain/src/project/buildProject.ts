@@ -31,5 +31,6 @@ export function buildProject({
     createdAt,
     updatedAt: createdAt,
     deletedAt: null,
+    deletedById: null,
   };
 }

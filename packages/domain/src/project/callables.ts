@@ -33,3 +33,21 @@ export const updateProjectDetailsCallable = defineCallable(
   'updateProjectDetails',
   object({ projectId: idSchema, changes: projectChangesSchema })
 ).returning<Project>();
+
+/** Owner only. A repeated request keeps the first `deletedAt`. */
+export const deleteProjectCallable = defineCallable(
+  'deleteProject',
+  projectRequestSchema
+).returning<Project>();
+
+/** Owner only. */
+export const restoreProjectCallable = defineCallable(
+  'restoreProject',
+  projectRequestSchema
+).returning<Project>();
+
+/** A repeated `duplicateId` returns the project that the first request created. */
+export const duplicateProjectCallable = defineCallable(
+  'duplicateProject',
+  object({ projectId: idSchema, duplicateId: idSchema, title: titleSchema })
+).returning<Project>();

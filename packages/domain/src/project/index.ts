@@ -1,3 +1,4 @@
 export * from './buildProject';
 export * from './callables';
+export * from './retention';
 export * from './types';

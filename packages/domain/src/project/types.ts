@@ -57,4 +57,5 @@ export interface Project extends ProjectDetails {
   createdAt: number;
   updatedAt: number;
   deletedAt: number | null;
+  deletedById: string | null;
 }

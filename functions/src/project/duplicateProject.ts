@@ -1,0 +1,85 @@
+import {
+  buildProject,
+  COLLECTIONS,
+  type CollectionPath,
+  type duplicateProjectCallable,
+  type Line,
+  type Profile,
+  type Project,
+  type RequestOf,
+  type Section,
+  type StoredDocument,
+} from '@couplet/domain';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+
+import {
+  getCollectionRef,
+  getDocumentRef,
+  readActiveProject,
+  readDocuments,
+  runTransaction,
+} from '../core';
+import { readCreatedProject, writeNewProject } from './projectCreation';
+
+/** A read-only transaction gives one consistent state and takes no lock from the writers. */
+function readVisibleLyrics(
+  projectId: string
+): Promise<{ sections: Section[]; lines: Line[] }> {
+  return getFirestore().runTransaction(
+    async (transaction) => {
+      const sections = await readDocuments(
+        getCollectionRef(COLLECTIONS.sections(projectId)).where('deletedAt', '==', null),
+        transaction
+      );
+      const lines = await readDocuments(
+        getCollectionRef(COLLECTIONS.lines(projectId)).where('deletedAt', '==', null),
+        transaction
+      );
+      const sectionIds = new Set(sections.map(({ id }) => id));
+      return { sections, lines: lines.filter((line) => sectionIds.has(line.sectionId)) };
+    },
+    { readOnly: true }
+  );
+}
+
+function createDocuments<Document extends StoredDocument>(
+  transaction: Transaction,
+  collection: CollectionPath<Document>,
+  documents: Document[]
+): void {
+  for (const document of documents) {
+    transaction.create(getDocumentRef(collection, document.id), document);
+  }
+}
+
+export async function duplicateProject(
+  { projectId, duplicateId, title }: RequestOf<typeof duplicateProjectCallable>,
+  caller: Profile
+): Promise<Project> {
+  const source = await readActiveProject(projectId, caller.id);
+  const { sections, lines } = await readVisibleLyrics(projectId);
+  const duplicate: Project = {
+    ...buildProject({
+      projectId: duplicateId,
+      title,
+      owner: caller,
+      createdAt: Date.now(),
+    }),
+    musicalKey: source.musicalKey,
+    bpm: source.bpm,
+    genre: source.genre,
+    participants: source.participants,
+    participantIds: source.participantIds,
+  };
+
+  return runTransaction(async (transaction) => {
+    const createdProject = await readCreatedProject(duplicateId, caller.id, transaction);
+    if (createdProject) {
+      return createdProject;
+    }
+    writeNewProject(transaction, duplicate);
+    createDocuments(transaction, COLLECTIONS.sections(duplicateId), sections);
+    createDocuments(transaction, COLLECTIONS.lines(duplicateId), lines);
+    return duplicate;
+  });
+}

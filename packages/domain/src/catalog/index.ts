@@ -1,0 +1,3 @@
+export * from './catalogItems';
+export * from './folderTree';
+export * from './types';
