@@ -1,3 +1,4 @@
+export * from './account';
 export * from './catalog';
 export * from './collections';
 export * from './core';

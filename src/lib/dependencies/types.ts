@@ -5,8 +5,15 @@ export interface Connectivity {
   subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
+export interface SocialSignIn {
+  /** Opens Google's sign-in page. Resolves to `null` when the user cancels. */
+  requestGoogleIdToken: () => Promise<string | null>;
+}
+
 /** What differs between the production, development and test entry points. */
 export interface AppDependencies {
   firebase: FirebaseConnection;
   connectivity: Connectivity;
+  /** `null` when no provider is configured. */
+  socialSignIn: SocialSignIn | null;
 }

@@ -9,6 +9,7 @@ export const STATUS_CODE_BY_ERROR_REASON = {
 
   profileRequired: 'permission-denied',
   accountDeleted: 'permission-denied',
+  recentSignInRequired: 'failed-precondition',
   handleTaken: 'already-exists',
 
   notMember: 'permission-denied',

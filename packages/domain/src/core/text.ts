@@ -1,20 +1,31 @@
 import { deburr } from 'es-toolkit';
 
-/** Folds case, accents and whitespace: "  ZOË  Sørensen" becomes "zoe sorensen". */
+/**
+ * Folds case, accents and whitespace: "  ZOË  Sørensen" becomes "zoe sorensen". It also folds
+ * the Greek final sigma, and the apostrophes and hyphens that keyboards substitute.
+ */
 export function normalizeSearchText(text: string): string {
-  return deburr(text.normalize('NFKD').toLowerCase()).replace(/\s+/g, ' ').trim();
+  return deburr(text.normalize('NFKD').toLowerCase())
+    .replaceAll('ς', 'σ')
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[‐–—]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
-/** Returns the first code point of the first and the last word, in upper case. */
+/**
+ * Returns the first letter or digit of the first and the last word, in upper case. A name
+ * with neither, such as an emoji, gives its first code point.
+ */
 export function getInitials(displayName: string): string {
-  const allWords = displayName.normalize('NFC').trim().split(/\s+/);
-  const words = allWords.filter(
-    (_, index) => index === 0 || index === allWords.length - 1
+  const name = displayName.normalize('NFC').trim();
+  const letters = name
+    .split(/\s+/)
+    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+  const initials = letters.filter(
+    (_, index) => index === 0 || index === letters.length - 1
   );
-  return words
-    .map((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? Array.from(word)[0] ?? '')
-    .join('')
-    .toUpperCase();
+  return initials.join('').toUpperCase() || (Array.from(name)[0] ?? '');
 }
 
 export function getFirstName(displayName: string): string {

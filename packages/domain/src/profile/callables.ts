@@ -5,7 +5,13 @@ import { handleSchema } from './handles';
 import { GENRES, PROFILE_ROLES, SKILLS, type Profile } from './types';
 
 export const profileFieldsSchema = object({
-  displayName: string().trim().required().max(LIMITS.displayNameLength),
+  displayName: string()
+    .transform((value: unknown) =>
+      typeof value === 'string' ? value.replace(/\s+/g, ' ') : value
+    )
+    .trim()
+    .required()
+    .max(LIMITS.displayNameLength),
   handle: handleSchema,
   role: string().required().oneOf(PROFILE_ROLES),
   genres: array(string().required().oneOf(GENRES))
