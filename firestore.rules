@@ -51,6 +51,26 @@ service cloud.firestore {
       }
     }
 
+    match /invitations/{invitationId} {
+      allow read: if isUser(resource.data.toId)
+        || isUser(resource.data.fromId)
+        || isUser(resource.data.ownerId);
+    }
+
+    match /inviteLinks/{linkId} {
+      allow read: if isUser(resource.data.fromId) || isUser(resource.data.ownerId);
+    }
+
+    match /users/{uid}/blockedProfiles/{profileId} {
+      allow create, update: if canWriteAs(uid)
+        && hasExactFields(request.resource.data, ['id', 'displayName', 'createdAt'])
+        && request.resource.data.id == profileId
+        && profileId != uid
+        && isText(request.resource.data.displayName, 40)
+        && request.resource.data.createdAt is int;
+      allow delete: if canWriteAs(uid);
+    }
+
     match /users/{uid} {
       // Rules cannot walk a tree, so the app checks depth and tolerates cycles when reading.
       match /folders/{folderId} {

@@ -1,3 +1,5 @@
+import { createInvitationFunctions } from './invitations';
+import { createMemberFunctions } from './members';
 import { createProfileFunctions } from './profile';
 import { createProjectFunctions } from './project';
 
@@ -6,5 +8,7 @@ export function createFunctions(): Record<string, unknown> {
   return {
     ...createProfileFunctions(),
     ...createProjectFunctions(),
+    ...createMemberFunctions(),
+    ...createInvitationFunctions(),
   };
 }

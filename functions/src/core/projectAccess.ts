@@ -45,3 +45,14 @@ export function assertOwner(project: Project, uid: string): void {
     );
   }
 }
+
+/** Like `readActiveProject`, and refuses anyone but the owner. */
+export async function readOwnedProject(
+  projectId: string,
+  uid: string,
+  transaction?: Transaction
+): Promise<Project> {
+  const project = await readActiveProject(projectId, uid, transaction);
+  assertOwner(project, uid);
+  return project;
+}

@@ -1,5 +1,6 @@
 import type { CatalogEntry, Folder } from './catalog';
 import type { RateLimitUsage } from './core';
+import type { BlockedProfile, Invitation, InviteLink } from './invitations';
 import type { Line, Section } from './lyrics';
 import type { Member } from './members';
 import type { HandleReservation, Profile } from './profile';
@@ -39,12 +40,16 @@ export const COLLECTIONS = {
   profiles: defineRootCollection<Profile>('profiles'),
   handles: defineRootCollection<HandleReservation>('handles'),
   projects: defineRootCollection<Project>('projects'),
+  invitations: defineRootCollection<Invitation>('invitations'),
+  inviteLinks: defineRootCollection<InviteLink>('inviteLinks'),
 
   members: defineProjectCollection<Member>('members'),
+  presence: defineProjectCollection<StoredDocument>('presence'),
   sections: defineProjectCollection<Section>('sections'),
   lines: defineProjectCollection<Line>('lines'),
 
   folders: defineUserCollection<Folder>('folders'),
   catalogEntries: defineUserCollection<CatalogEntry>('catalogEntries'),
+  blockedProfiles: defineUserCollection<BlockedProfile>('blockedProfiles'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

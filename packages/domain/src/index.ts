@@ -2,6 +2,7 @@ export * from './account';
 export * from './catalog';
 export * from './collections';
 export * from './core';
+export * from './invitations';
 export * from './lyrics';
 export * from './members';
 export * from './profile';

@@ -17,6 +17,19 @@ export const STATUS_CODE_BY_ERROR_REASON = {
   projectDeleted: 'failed-precondition',
   retentionExpired: 'failed-precondition',
   projectIdTaken: 'already-exists',
+
+  memberNotFound: 'not-found',
+  ownerCannotLeave: 'failed-precondition',
+  profileNotFound: 'not-found',
+  handleNotFound: 'not-found',
+  alreadyMember: 'already-exists',
+  alreadyInvited: 'already-exists',
+  recentlyDeclined: 'failed-precondition',
+  projectFull: 'failed-precondition',
+  invitationClosed: 'failed-precondition',
+  inviteLinkNotFound: 'not-found',
+  inviteLinkExpired: 'failed-precondition',
+  inviteLinkUsed: 'failed-precondition',
 } as const;
 
 export type ErrorReason = keyof typeof STATUS_CODE_BY_ERROR_REASON;

@@ -1,1 +1,3 @@
+export * from './callables';
+export * from './memberChanges';
 export * from './types';

@@ -1,0 +1,2 @@
+export * from './createMemberFunctions';
+export * from './memberChanges';

@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './invitationRules';
+export * from './inviteCodes';
+export * from './types';
