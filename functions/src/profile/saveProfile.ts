@@ -4,7 +4,6 @@ import {
   type Profile,
   type ProfileFields,
 } from '@couplet/domain';
-import { getAuth } from 'firebase-admin/auth';
 
 import {
   createCallableError,
@@ -13,19 +12,10 @@ import {
   runTransaction,
   type CallerAuth,
 } from '../core';
+import { hasAuthUser } from './authUsers';
+import { updateProfileCopies } from './profileCopies';
 
-async function assertAuthUserExists(uid: string): Promise<void> {
-  const { users } = await getAuth().getUsers([{ uid }]);
-  if (users.length === 0) {
-    throw createCallableError('accountDeleted', `uid ${uid} has no Auth user`);
-  }
-}
-
-export async function saveProfile(
-  fields: ProfileFields,
-  { uid }: CallerAuth
-): Promise<Profile> {
-  await assertAuthUserExists(uid);
+function writeProfile(fields: ProfileFields, uid: string): Promise<Profile> {
   const profileRef = getDocumentRef(COLLECTIONS.profiles, uid);
   const handleRef = getDocumentRef(COLLECTIONS.handles, fields.handle);
 
@@ -49,4 +39,13 @@ export async function saveProfile(
     transaction.set(profileRef, profile);
     return profile;
   });
+}
+
+export async function saveProfile(fields: ProfileFields, { uid }: CallerAuth): Promise<Profile> {
+  if (!(await hasAuthUser(uid))) {
+    throw createCallableError('accountDeleted', `uid ${uid} has no Auth user`);
+  }
+  const profile = await writeProfile(fields, uid);
+  await updateProfileCopies(profile);
+  return profile;
 }
