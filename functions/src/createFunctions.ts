@@ -1,3 +1,4 @@
+import { createAccountFunctions } from './account';
 import { createInvitationFunctions } from './invitations';
 import { createMemberFunctions } from './members';
 import { createProfileFunctions } from './profile';
@@ -7,6 +8,7 @@ import { createProjectFunctions } from './project';
 export function createFunctions(): Record<string, unknown> {
   return {
     ...createProfileFunctions(),
+    ...createAccountFunctions(),
     ...createProjectFunctions(),
     ...createMemberFunctions(),
     ...createInvitationFunctions(),

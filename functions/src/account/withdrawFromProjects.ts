@@ -1,13 +1,20 @@
-import { COLLECTIONS, getProjectSuccession, type ProjectSuccession } from '@couplet/domain';
+import {
+  COLLECTIONS,
+  getProjectSuccession,
+  type ProjectSuccession,
+} from '@couplet/domain';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 
-import { purgeProject } from '../catalog';
 import { getDocumentRef, readDocument, runTransaction } from '../core';
 import { removeMember, transferOwnership } from '../members';
 import { listCreditingProjects } from '../profile';
+import { purgeProject } from '../project';
 
 /** Marks a project without a successor deleted, so that nobody joins it before the purge. */
-function releaseOwnership(projectId: string, uid: string): Promise<ProjectSuccession | null> {
+function releaseOwnership(
+  projectId: string,
+  uid: string
+): Promise<ProjectSuccession | null> {
   const projectRef = getDocumentRef(COLLECTIONS.projects, projectId);
   return runTransaction(async (transaction) => {
     const project = await readDocument(projectRef, transaction);

@@ -32,7 +32,11 @@ async function updateParticipantNames({ id: uid, displayName }: Profile): Promis
 }
 
 function updatePendingInvitations(profile: Profile): Promise<void> {
-  const pending = getCollectionRef(COLLECTIONS.invitations).where('status', '==', 'pending');
+  const pending = getCollectionRef(COLLECTIONS.invitations).where(
+    'status',
+    '==',
+    'pending'
+  );
   return runTransaction(async (transaction) => {
     const sent = await transaction.get(pending.where('fromId', '==', profile.id));
     const received = await transaction.get(pending.where('toId', '==', profile.id));

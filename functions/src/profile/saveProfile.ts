@@ -41,7 +41,10 @@ function writeProfile(fields: ProfileFields, uid: string): Promise<Profile> {
   });
 }
 
-export async function saveProfile(fields: ProfileFields, { uid }: CallerAuth): Promise<Profile> {
+export async function saveProfile(
+  fields: ProfileFields,
+  { uid }: CallerAuth
+): Promise<Profile> {
   if (!(await hasAuthUser(uid))) {
     throw createCallableError('accountDeleted', `uid ${uid} has no Auth user`);
   }

@@ -23,6 +23,7 @@ const MESSAGE_KEY_BY_CODE: Record<string, MessageKey> = {
 
 /** Like `getErrorMessage`, and also words the errors of Firebase Authentication. */
 export function getAuthErrorMessage(error: unknown): string {
-  const key = error instanceof FirebaseError ? MESSAGE_KEY_BY_CODE[error.code] : undefined;
+  const key =
+    error instanceof FirebaseError ? MESSAGE_KEY_BY_CODE[error.code] : undefined;
   return key ? i18n.t(`errors.${key}`, { ns: 'auth' }) : getErrorMessage(error);
 }

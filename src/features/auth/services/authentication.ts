@@ -46,7 +46,9 @@ export async function requestGoogleCredential({
   socialSignIn,
 }: AppDependencies): Promise<AuthCredential | null> {
   if (!socialSignIn) {
-    throw new Error('dependencies.socialSignIn is null: no Google client id is configured');
+    throw new Error(
+      'dependencies.socialSignIn is null: no Google client id is configured'
+    );
   }
   const idToken = await socialSignIn.requestGoogleIdToken();
   return idToken === null ? null : GoogleAuthProvider.credential(idToken);
