@@ -2,6 +2,7 @@ import { COLLECTIONS, getPurgeCutoff } from '@couplet/domain';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getCollectionRef, getDocumentRef, readDocument, readDocuments } from '../core';
+import { deleteProjectInvitations } from '../invitations';
 
 /**
  * Removes a project for good. The project document goes last, so a run that fails midway
@@ -11,6 +12,7 @@ export async function purgeProject(projectId: string): Promise<void> {
   const projectRef = getDocumentRef(COLLECTIONS.projects, projectId);
   const project = await readDocument(projectRef);
 
+  await deleteProjectInvitations(projectId);
   for (const subcollection of await projectRef.listCollections()) {
     await getFirestore().recursiveDelete(subcollection);
   }

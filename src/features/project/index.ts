@@ -3,6 +3,10 @@ export { listDetailLabels } from './services/projectLabels';
 export {
   createProject,
   createProjectMutation,
+  deleteProject,
+  duplicateProject,
+  restoreProject,
+  updateProjectDeletionMutation,
   updateProjectDetails,
   updateProjectDetailsMutation,
 } from './services/projectMutations';

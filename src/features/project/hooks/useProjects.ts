@@ -7,11 +7,13 @@ import {
   useLiveQuery,
   type Loadable,
 } from '@/lib/queries';
-import { usePendingPayloads, useSession } from '@/lib/session';
+import { useIsOnline, usePendingPayloads, useSession } from '@/lib/session';
 
 import {
   createProjectMutation,
+  updateProjectDeletionMutation,
   updateProjectDetailsMutation,
+  type ProjectDeletionUpdate,
   type ProjectDetailsUpdate,
 } from '../services/projectMutations';
 import { defineProjectsQuery } from '../services/projectQueries';
@@ -19,7 +21,7 @@ import { defineProjectsQuery } from '../services/projectQueries';
 function applyQueuedChanges(
   storedProjects: Project[],
   queuedProjects: Project[],
-  updates: ProjectDetailsUpdate[]
+  updates: (ProjectDetailsUpdate | ProjectDeletionUpdate)[]
 ): Project[] {
   const projectById = new Map(
     [...queuedProjects, ...storedProjects].map((project) => [project.id, project])
@@ -37,24 +39,31 @@ function applyQueuedChanges(
 export function useProjects(): Loadable<Project[]> {
   const stored = useLiveQuery(defineProjectsQuery(useSession().uid));
   const queuedProjects = usePendingPayloads(createProjectMutation);
-  const updates = usePendingPayloads(updateProjectDetailsMutation);
-  return useMemo(
-    () =>
-      overlayQueuedWrites(stored, queuedProjects.length + updates.length, (projects) =>
-        applyQueuedChanges(projects, queuedProjects, updates)
-      ),
-    [stored, queuedProjects, updates]
-  );
+  const detailsUpdates = usePendingPayloads(updateProjectDetailsMutation);
+  const deletionUpdates = usePendingPayloads(updateProjectDeletionMutation);
+  return useMemo(() => {
+    const updates = [...detailsUpdates, ...deletionUpdates];
+    return overlayQueuedWrites(
+      stored,
+      queuedProjects.length + updates.length,
+      (projects) => applyQueuedChanges(projects, queuedProjects, updates)
+    );
+  }, [stored, queuedProjects, detailsUpdates, deletionUpdates]);
 }
 
-/** Its data is `null` when the user is not a member of the project. */
+/** Its data is `null` once the server has confirmed that the user is not a member. */
 export function useProject(projectId: string): Loadable<Project | null> {
   const projects = useProjects();
-  return useMemo(
-    () =>
-      mapLoadable(projects, (data) => data.find(({ id }) => id === projectId) ?? null),
-    [projects, projectId]
-  );
+  const isOnline = useIsOnline();
+  return useMemo(() => {
+    const project = mapLoadable(
+      projects,
+      (data) => data.find(({ id }) => id === projectId) ?? null
+    );
+    const isUnconfirmed =
+      project.status === 'ready' && project.data === null && !project.isLive;
+    return isUnconfirmed ? { status: isOnline ? 'loading' : 'offline' } : project;
+  }, [projects, projectId, isOnline]);
 }
 
 /** Listeners and uploads under a project wait for this: the rules refuse them until then. */

@@ -1,7 +1,12 @@
 import { COLLECTIONS, type Project } from '@couplet/domain';
 import { where } from 'firebase/firestore';
 
-import { defineLiveCollection, writeCachedListItem, type LiveQuery } from '@/lib/queries';
+import {
+  defineLiveCollection,
+  readCachedData,
+  writeCachedListItem,
+  type LiveQuery,
+} from '@/lib/queries';
 import type { Session } from '@/lib/session';
 
 export function defineProjectsQuery(uid: string): LiveQuery<Project[]> {
@@ -11,7 +16,16 @@ export function defineProjectsQuery(uid: string): LiveQuery<Project[]> {
   });
 }
 
-/** Stores a project that a callable returned, so that it opens before the next snapshot. */
+/**
+ * Stores a project that a callable returned, so that it shows before the next snapshot.
+ * A response that arrives after the snapshot of a later change is dropped.
+ */
 export function cacheProject(session: Session, project: Project): void {
-  writeCachedListItem(session, defineProjectsQuery(session.uid), project.id, project);
+  const projectsQuery = defineProjectsQuery(session.uid);
+  const cachedProject = readCachedData(session, projectsQuery)?.find(
+    ({ id }) => id === project.id
+  );
+  if (!cachedProject || cachedProject.updatedAt <= project.updatedAt) {
+    writeCachedListItem(session, projectsQuery, project.id, project);
+  }
 }

@@ -1,8 +1,16 @@
-import { createProjectMutation, updateProjectDetailsMutation } from '@/features/project';
+import { catalogEntryCollection, folderCollection } from '@/features/catalog';
+import {
+  createProjectMutation,
+  updateProjectDeletionMutation,
+  updateProjectDetailsMutation,
+} from '@/features/project';
 import type { SessionMutation } from '@/lib/session';
 
 /** Every kind of queued write. The queue needs them at start-up to replay what it stored. */
 export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   createProjectMutation,
   updateProjectDetailsMutation,
+  updateProjectDeletionMutation,
+  folderCollection.mutation,
+  catalogEntryCollection.mutation,
 ];

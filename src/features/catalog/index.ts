@@ -1,0 +1,1 @@
+export { catalogEntryCollection, folderCollection } from './services/filing';
