@@ -1,0 +1,6 @@
+import './adminApp';
+
+export * from './callAs';
+export * from './documents';
+export * from './projects';
+export * from './users';

@@ -1,0 +1,79 @@
+const { omit } = require('es-toolkit');
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+const nodePreset = require('jest-expo/node/jest-preset');
+
+const SUPPORT_DIRECTORY = '<rootDir>/tests/support/jest';
+const ROOTS = ['dev', 'functions', 'packages', 'src', 'tests'].map(
+  (name) => `<rootDir>/${name}`
+);
+
+/** Prefixes of the packages that are published as ES modules, JSX or Flow. */
+const ESM_PACKAGES = ['syllable', 'normalize-strings', 'fractional-indexing-jittered'];
+const NATIVE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@lodev09',
+  '@shopify/flash-list',
+];
+
+const SHARED_OPTIONS = {
+  roots: ROOTS,
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?functions/dist/'],
+};
+
+function defineNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
+  return {
+    ...SHARED_OPTIONS,
+    displayName,
+    testMatch,
+    setupFilesAfterEnv,
+    testEnvironment: 'node',
+    transform: nodePreset.transform,
+    transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  };
+}
+
+function defineNativeProject(displayName, preset, testMatch, setupFilesAfterEnv = []) {
+  return {
+    ...omit(preset, ['watchPlugins']),
+    ...SHARED_OPTIONS,
+    displayName,
+    testMatch,
+    testEnvironment: `${SUPPORT_DIRECTORY}/nativeEnvironment.js`,
+    resolver: `${SUPPORT_DIRECTORY}/nativeResolver.js`,
+    setupFilesAfterEnv: [
+      `${SUPPORT_DIRECTORY}/setUpNativeModules.ts`,
+      ...setupFilesAfterEnv,
+    ],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+const EMULATOR_SET_UP = [`${SUPPORT_DIRECTORY}/closeAdminApp.ts`];
+const SCREEN_TESTS = ['<rootDir>/tests/screens/**/*.test.tsx'];
+
+module.exports = {
+  maxWorkers: 2,
+  testTimeout: 60_000,
+  projects: [
+    defineNodeProject('unit', ['<rootDir>/{dev,functions,packages}/**/*.test.ts']),
+    defineNativeProject('unit-app', iosPreset, ['<rootDir>/src/**/*.test.{ts,tsx}']),
+    defineNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts'], EMULATOR_SET_UP),
+    defineNodeProject(
+      'functions',
+      ['<rootDir>/tests/functions/**/*.test.ts'],
+      EMULATOR_SET_UP
+    ),
+    defineNativeProject('ios', iosPreset, SCREEN_TESTS, EMULATOR_SET_UP),
+    defineNativeProject('android', androidPreset, SCREEN_TESTS, EMULATOR_SET_UP),
+  ],
+};
