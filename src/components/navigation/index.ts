@@ -1,0 +1,4 @@
+export { ErrorBoundaryScreen } from './ErrorBoundaryScreen';
+export { FloatingTabBar, type TabBarItem } from './FloatingTabBar';
+export { NotFoundScreen } from './NotFoundScreen';
+export { useTabBarInset } from './tabBarInsets';

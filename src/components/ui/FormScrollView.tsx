@@ -1,0 +1,72 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SPACING } from '@/constants/theme';
+
+/** Keeps the hint or error under the focused field visible too. */
+const FIELD_CLEARANCE = SPACING.xxxl;
+
+interface FormScrollViewProps {
+  children: ReactNode;
+  /** Stays at the bottom of the screen, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** Scrolls the focused field clear of the keyboard and the footer. Pads the bottom safe area. */
+export function FormScrollView({
+  children,
+  footer,
+  contentStyle,
+}: FormScrollViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerHeightAboveKeyboard = footer ? footerHeight - insets.bottom : 0;
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeightAboveKeyboard + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        style={styles.scrollView}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) },
+          contentStyle,
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {Boolean(footer) && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.md,
+    backgroundColor: COLORS.background,
+  },
+});
