@@ -1,3 +1,7 @@
+export { getProfileColor } from './components/identityColors';
+export { ProjectCover } from './components/ProjectCover';
+export { ProjectPickerSheet } from './components/ProjectPickerSheet';
+export { WriterAvatar } from './components/WriterAvatar';
 export { useIsProjectOnServer, useProject, useProjects } from './hooks/useProjects';
 export { listDetailLabels } from './services/projectLabels';
 export {
