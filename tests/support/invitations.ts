@@ -1,0 +1,24 @@
+import {
+  inviteByHandleCallable,
+  type Invitation,
+  type Profile,
+  type Project,
+} from '@couplet/domain';
+import { range } from 'es-toolkit';
+
+import { callAs, createProject, createUser, type TestUser } from './backend';
+
+export function inviteUser(project: Project, recipient: Profile): Promise<Invitation> {
+  return callAs({ id: project.ownerId }, inviteByHandleCallable, {
+    projectId: project.id,
+    handle: recipient.handle,
+  });
+}
+
+export async function createProjectWithMembers(
+  memberCount: number
+): Promise<{ project: Project; owner: TestUser }> {
+  const owner = await createUser();
+  const cowriters = await Promise.all(range(memberCount - 1).map(() => createUser()));
+  return { project: await createProject(owner, { cowriters }), owner };
+}
