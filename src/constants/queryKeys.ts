@@ -9,4 +9,8 @@ export const QUERY_KEYS = {
     queryName,
   ],
   document: (path: string, id: string): QueryKey => ['document', path, id],
+  profileSearches: (): QueryKey => ['profileSearch'],
+  profileSearch: (filter: object): QueryKey => ['profileSearch', filter],
+  publicProfile: (profileId: string): QueryKey => ['publicProfile', profileId],
+  inviteLinkPreview: (code: string): QueryKey => ['inviteLinkPreview', code],
 };

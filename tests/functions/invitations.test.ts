@@ -174,7 +174,9 @@ describe('acceptInvitation', () => {
     const { projectId, stranger } = await createPendingInvitation();
     const project = await callAs(stranger, acceptInvitationCallable, { projectId });
 
-    expect(await callAs(stranger, acceptInvitationCallable, { projectId })).toEqual(project);
+    expect(await callAs(stranger, acceptInvitationCallable, { projectId })).toEqual(
+      project
+    );
   });
 
   test('admits the tenth writer, whose own invitation holds the seat', async () => {
@@ -222,7 +224,9 @@ describe('acceptInvitation', () => {
 
   test('refuses an invitation to a deleted project', async () => {
     const { projectId, stranger } = await createPendingInvitation();
-    await updateStoredDocument(COLLECTIONS.projects, projectId, { deletedAt: Date.now() });
+    await updateStoredDocument(COLLECTIONS.projects, projectId, {
+      deletedAt: Date.now(),
+    });
 
     await expectRefusal(
       callAs(stranger, acceptInvitationCallable, { projectId }),

@@ -92,7 +92,10 @@ test('refuses a reused link', async () => {
   const { stranger, code } = await createLinkedProject();
   await callAs(await createUser(), acceptInviteLinkCallable, { code });
 
-  await expectRefusal(callAs(stranger, acceptInviteLinkCallable, { code }), 'inviteLinkUsed');
+  await expectRefusal(
+    callAs(stranger, acceptInviteLinkCallable, { code }),
+    'inviteLinkUsed'
+  );
 });
 
 test('refuses an expired link', async () => {
@@ -107,7 +110,10 @@ test('refuses an expired link', async () => {
 
 test('refuses a revoked link', async () => {
   const { project, owner, stranger, code, link } = await createLinkedProject();
-  await callAs(owner, revokeInviteLinkCallable, { projectId: project.id, linkId: link.id });
+  await callAs(owner, revokeInviteLinkCallable, {
+    projectId: project.id,
+    linkId: link.id,
+  });
 
   await expectRefusal(
     callAs(stranger, acceptInviteLinkCallable, { code }),

@@ -188,17 +188,22 @@ describe('a co-writer who claims the owner role', () => {
     await expectRefusal(callAs(cowriter, contract, request), 'notOwner');
   });
 
-  test.each(OTHER_ROLE_WRITING_CALLABLES)('stays a co-writer after $name', async (contract) => {
-    const { owner, cowriter, request } = await createForgedRequest();
+  test.each(OTHER_ROLE_WRITING_CALLABLES)(
+    'stays a co-writer after $name',
+    async (contract) => {
+      const { owner, cowriter, request } = await createForgedRequest();
 
-    await callAs(cowriter, contract, request);
+      await callAs(cowriter, contract, request);
 
-    expect(await getStoredDocument(COLLECTIONS.projects, request.projectId)).toMatchObject({
-      ownerId: owner.id,
-    });
-    expect(await getRoleByMemberId(request.projectId)).toMatchObject({
-      [owner.id]: 'owner',
-      [cowriter.id]: 'cowriter',
-    });
-  });
+      expect(
+        await getStoredDocument(COLLECTIONS.projects, request.projectId)
+      ).toMatchObject({
+        ownerId: owner.id,
+      });
+      expect(await getRoleByMemberId(request.projectId)).toMatchObject({
+        [owner.id]: 'owner',
+        [cowriter.id]: 'cowriter',
+      });
+    }
+  );
 });

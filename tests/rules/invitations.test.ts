@@ -55,8 +55,12 @@ describe('invitations', () => {
     await expectAllowed(getDocs(query(invitations, where(field, '==', users[role]?.id))));
   });
 
-  test.each(['cowriter', 'stranger', 'signedOut'] as const)('denies a read by %s', (role) =>
-    expectDenied(getDoc(getDocumentAs(users[role], COLLECTIONS.invitations, invitation.id)))
+  test.each(['cowriter', 'stranger', 'signedOut'] as const)(
+    'denies a read by %s',
+    (role) =>
+      expectDenied(
+        getDoc(getDocumentAs(users[role], COLLECTIONS.invitations, invitation.id))
+      )
   );
 
   test.each(ALL_ROLES)('denies a write by %s', (role) =>
@@ -75,12 +79,16 @@ describe('inviteLinks', () => {
     await expectAllowed(getDocs(query(links, where('ownerId', '==', shared.owner.id))));
   });
 
-  test.each(['cowriter', 'stranger', 'signedOut'] as const)('denies a read by %s', (role) =>
-    expectDenied(getDoc(getDocumentAs(users[role], COLLECTIONS.inviteLinks, link.id)))
+  test.each(['cowriter', 'stranger', 'signedOut'] as const)(
+    'denies a read by %s',
+    (role) =>
+      expectDenied(getDoc(getDocumentAs(users[role], COLLECTIONS.inviteLinks, link.id)))
   );
 
   test.each(ALL_ROLES)('denies a write by %s', (role) =>
-    expectDenied(setDoc(getDocumentAs(users[role], COLLECTIONS.inviteLinks, link.id), link))
+    expectDenied(
+      setDoc(getDocumentAs(users[role], COLLECTIONS.inviteLinks, link.id), link)
+    )
   );
 });
 
@@ -145,7 +153,11 @@ describe('profile search', () => {
   test('allows a limited query for searchable profiles', () =>
     expectAllowed(
       getDocs(
-        query(getCollectionAs(shared.owner, COLLECTIONS.profiles), isSearchable, limit(50))
+        query(
+          getCollectionAs(shared.owner, COLLECTIONS.profiles),
+          isSearchable,
+          limit(50)
+        )
       )
     ));
 

@@ -1,5 +1,5 @@
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
-import { useIsRestoring } from '@tanstack/react-query';
+import { useIsRestoring, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
@@ -10,6 +10,11 @@ import type { Session } from './types';
 interface SessionProviderProps {
   session: Session;
   children: ReactNode;
+}
+
+/** A failed refetch keeps its data. A query with `gcTime: 0` lives only while on screen. */
+function isPersistedQuery({ state, options }: Query): boolean {
+  return state.data !== undefined && options.gcTime !== 0;
 }
 
 /** Starts the queue only after the restore, because acknowledgements write to the cache. */
@@ -30,7 +35,10 @@ export function SessionProvider({
   const persistOptions = useMemo(
     () => ({
       maxAge: Infinity,
-      dehydrateOptions: { shouldDehydrateMutation: () => false },
+      dehydrateOptions: {
+        shouldDehydrateMutation: () => false,
+        shouldDehydrateQuery: isPersistedQuery,
+      },
       persister: createSyncStoragePersister({
         key: 'queryCache',
         storage: session.storage.stringStorage,

@@ -26,8 +26,7 @@ export function getRecipientName({ toName, toHandle }: Invitation): string {
 export async function sendInvitation(
   session: Session,
   request:
-    | RequestOf<typeof inviteProfileCallable>
-    | RequestOf<typeof inviteByHandleCallable>
+    RequestOf<typeof inviteProfileCallable> | RequestOf<typeof inviteByHandleCallable>
 ): Promise<Invitation> {
   const invitation = await ('handle' in request
     ? callFunction(session, inviteByHandleCallable, request)

@@ -27,7 +27,10 @@ export function pruneSearchCache(queryClient: QueryClient): void {
     queryClient.setQueryData<SearchData>(
       queryKey,
       (data) =>
-        data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+        data && {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        },
       { updatedAt: state.dataUpdatedAt }
     );
   }

@@ -7,7 +7,10 @@ const NOW = Date.UTC(2027, 0, 10);
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function buildProjectMembers(memberCount: number) {
-  return { id: 'project', memberIds: range(memberCount).map((index) => `member-${index}`) };
+  return {
+    id: 'project',
+    memberIds: range(memberCount).map((index) => `member-${index}`),
+  };
 }
 
 function buildInvitation(fields: Partial<Invitation>): Invitation {

@@ -1,0 +1,1 @@
+export { blockedProfilesCollection } from './services/blockedProfiles';
