@@ -1,4 +1,5 @@
 import { catalogEntryCollection, folderCollection } from '@/features/catalog';
+import { blockedProfilesCollection } from '@/features/invitations';
 import {
   createProjectMutation,
   updateProjectDeletionMutation,
@@ -13,4 +14,5 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   updateProjectDeletionMutation,
   folderCollection.mutation,
   catalogEntryCollection.mutation,
+  blockedProfilesCollection.mutation,
 ];
