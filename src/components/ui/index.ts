@@ -27,6 +27,7 @@ export { ActionSheet, type SheetAction } from './sheets/ActionSheet';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { PromptSheet } from './sheets/PromptSheet';
 export { Sheet, type SheetControlProps } from './sheets/Sheet';
+export { SheetFooterSpacer } from './sheets/SheetFooterSpacer';
 export { ListSkeleton, Skeleton } from './Skeleton';
 export { SpinnerOverlay } from './SpinnerOverlay';
 export { SwitchRow } from './SwitchRow';

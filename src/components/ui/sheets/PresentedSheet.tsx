@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING, withOpacity } from '@/constants/theme';
 
 import { ToastOutlet } from '../toasts/ToastOutlet';
+import { FooterOverlapContext } from './SheetFooterSpacer';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const CONTENT_DETENTS: SheetDetent[] = ['auto'];
@@ -22,7 +23,8 @@ const GRABBER_OPTIONS = {
 export interface SheetContentProps extends SheetHeaderProps {
   /**
    * `content` fits the children and scrolls once they outgrow the screen. `tall` has a fixed
-   * height and scrolls. `list` is `tall` for a child that scrolls and pads itself.
+   * height and scrolls. `list` is `tall` for a child that scrolls and pads itself, and
+   * that ends in a SheetFooterSpacer.
    */
   layout?: 'content' | 'tall' | 'list';
   /** Stays visible below the scrolling children and above the keyboard. */
@@ -71,6 +73,7 @@ export function PresentedSheet({
   }, [isPresented, isOpen]);
 
   const isTall = layout !== 'content';
+  const footerOverlap = isTall && footer ? Math.max(footerHeight - insets.bottom, 0) : 0;
   const maxBodyHeight =
     windowHeight -
     insets.top -
@@ -111,32 +114,31 @@ export function PresentedSheet({
       headerStyle={styles.header}
       footer={isTall && footer ? floatingFooter : undefined}
       footerOptions={{ keyboardOffset: -insets.bottom }}
-      style={
-        isTall
-          ? [
-              styles.tallBody,
-              { paddingBottom: footer ? footerHeight - insets.bottom : 0 },
-            ]
-          : { maxHeight: maxBodyHeight }
-      }
+      scrollableOptions={{ keyboardScrollOffset: footerOverlap + SPACING.lg }}
+      style={isTall ? styles.tallBody : { maxHeight: maxBodyHeight }}
       onDidPresent={() => {
         setIsPresented(true);
         onPresented?.();
       }}
       onDidDismiss={() => onDismissed(!isDismissRequestedRef.current)}
     >
-      {layout === 'list' ? (
-        children
-      ) : (
-        <ScrollView
-          nestedScrollEnabled
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      )}
+      <FooterOverlapContext value={footerOverlap}>
+        {layout === 'list' ? (
+          children
+        ) : (
+          <ScrollView
+            nestedScrollEnabled
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: footerOverlap + SPACING.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </FooterOverlapContext>
       {!isTall && Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </TrueSheet>
   );
@@ -146,11 +148,7 @@ const styles = StyleSheet.create({
   header: { zIndex: 1 },
   toast: { top: SPACING.lg },
   tallBody: { height: '100%' },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.lg,
-  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   footer: { gap: 10, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   floatingFooter: { paddingTop: SPACING.md, backgroundColor: COLORS.sheet },
 });

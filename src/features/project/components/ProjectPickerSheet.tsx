@@ -12,6 +12,7 @@ import {
   LoadableView,
   SearchField,
   Sheet,
+  SheetFooterSpacer,
   type SheetControlProps,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -122,6 +123,7 @@ export function ProjectPickerSheet({
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
+          ListFooterComponent={SheetFooterSpacer}
           ListEmptyComponent={
             <EmptyState
               title={t('projectPicker.noMatchTitle')}
