@@ -27,7 +27,7 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('@lodev09/react-native-true-sheet', () =>
-  jest.requireActual('@lodev09/react-native-true-sheet/mock')
+  jest.requireActual('./trueSheetMock')
 );
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
