@@ -3,9 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { saveProfileCallable, type Profile, type ProfileFields } from '@couplet/domain';
 import { getAuth } from 'firebase-admin/auth';
 
+import { TEST_PASSWORD } from '../emulatorProject';
 import { callAs } from './callAs';
-
-export const TEST_PASSWORD = 'couplet-dev';
 
 export interface TestAccount {
   /** The auth uid. */

@@ -11,7 +11,7 @@ interface EmulatorOptions {
   emulatorNames: readonly (keyof EmulatorPorts)[];
   /** Receives the log files. */
   workingDirectory: string;
-  args: string[];
+  args?: string[];
   onOutputLine?: (line: string) => void;
 }
 
@@ -33,7 +33,13 @@ async function createCliEnvironment(context: CommandContext): Promise<Environmen
 
 export async function startEmulators(
   context: CommandContext,
-  { configPath, emulatorNames, workingDirectory, args, onOutputLine }: EmulatorOptions
+  {
+    configPath,
+    emulatorNames,
+    workingDirectory,
+    args = [],
+    onOutputLine,
+  }: EmulatorOptions
 ): Promise<void> {
   await startServer(context, {
     command: 'firebase',

@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
+import { createServer } from 'node:net';
 
 import which from 'which';
+
+import { LOOPBACK_HOST } from '../emulatorProject';
 
 /** Throws a one-line error for the first program that the emulators need and lack. */
 export function assertEmulatorPrerequisites(): void {
@@ -14,5 +17,26 @@ export function assertEmulatorPrerequisites(): void {
     throw new Error(
       'Java is not on PATH. The Firestore emulator needs Java 17 or later.'
     );
+  }
+}
+
+/** Tries to listen, and resolves to whether another process already does. */
+function isPortInUse(port: number): Promise<boolean> {
+  return new Promise((resolve) => {
+    const server = createServer();
+    server.once('error', () => resolve(true));
+    server.listen(port, LOOPBACK_HOST, () => server.close(() => resolve(false)));
+  });
+}
+
+export async function assertPortsFree(
+  portByServerName: Record<string, number>
+): Promise<void> {
+  for (const [serverName, port] of Object.entries(portByServerName)) {
+    if (await isPortInUse(port)) {
+      throw new Error(
+        `Port ${port} (${serverName}) is in use. Stop the program that listens on it, such as another npm run dev.`
+      );
+    }
   }
 }

@@ -17,7 +17,8 @@ async function startLivePreview(
   const port = await findFreePort();
   await startMetro(context, {
     port,
-    args: ['--localhost', '--max-workers=2'],
+    // Like the static export, the bundle then has no error overlay and no hot reloading.
+    args: ['--no-dev', '--localhost', '--max-workers=2'],
     logDirectory,
     environment: { EXPO_UNSTABLE_HEADLESS: '1' },
   });

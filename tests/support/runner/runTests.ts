@@ -1,6 +1,7 @@
 import { getEmulatorEnvironment } from '../../../dev/cli/emulators';
 import { runProcess, type Environment } from '../../../dev/cli/processes';
 import { runCommand, type CommandContext } from '../../../dev/cli/runCommand';
+import { findChromiumPath } from './chromium';
 import { findRunningStack } from './stackFile';
 import { startStaticPreview } from './staticPreview';
 import { createRunDirectory, loadFirestoreRules, startTestBackend } from './testBackend';
@@ -58,6 +59,8 @@ async function startServices(
   if (services.length === 0) {
     return {};
   }
+  // Looked up first, so that a missing browser is reported before the slow steps.
+  const chromiumPath = services.includes('preview') ? findChromiumPath() : undefined;
   const stack = await findRunningStack();
   const runDirectory = await createRunDirectory(context);
   const functionsMode = services.includes('functions') ? 'build' : 'none';
@@ -66,11 +69,12 @@ async function startServices(
   await loadFirestoreRules(ports);
 
   const environment = getEmulatorEnvironment(ports);
-  if (!services.includes('preview')) {
+  if (!chromiumPath) {
     return environment;
   }
   return {
     ...environment,
+    CHROMIUM_PATH: chromiumPath,
     PREVIEW_URL: stack?.previewUrl ?? (await startStaticPreview(context, runDirectory)),
     PREVIEW_SERVER: stack?.previewUrl ? 'metro' : 'static',
   };

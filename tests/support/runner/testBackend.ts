@@ -77,16 +77,13 @@ export async function startTestBackend(
     await bundleFunctions(bundleOptions);
   }
 
-  const hasFunctions = functionsMode !== 'none';
   await startEmulators(context, {
     configPath,
     workingDirectory: runDirectory,
-    emulatorNames: hasFunctions
-      ? ['auth', 'firestore', 'functions']
-      : ['auth', 'firestore'],
-    // In this mode one process serves every function. Otherwise each function, and each
-    // concurrent request, costs a process and a cold start.
-    args: hasFunctions ? [`--inspect-functions=${await findFreePort()}`] : [],
+    emulatorNames:
+      functionsMode !== 'none'
+        ? ['auth', 'firestore', 'functions']
+        : ['auth', 'firestore'],
   });
   return ports;
 }

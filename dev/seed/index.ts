@@ -1,0 +1,16 @@
+import { createStudio, type Studio } from './studio';
+
+type SeedStep = (studio: Studio) => Promise<void>;
+
+/** One step per feature. They run in this order, so a step can use the data of earlier ones. */
+const SEED_STEPS: SeedStep[] = [];
+
+async function seedEmulators(): Promise<void> {
+  const studio = await createStudio();
+  for (const runStep of SEED_STEPS) {
+    await runStep(studio);
+  }
+}
+
+// An unhandled rejection prints the error and exits with code 1.
+void seedEmulators();

@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
+// tests/support/runner starts the backend and the preview, and sets these variables.
+const { CHROMIUM_PATH, PREVIEW_SERVER, PREVIEW_URL } = process.env;
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  workers: PREVIEW_SERVER === 'metro' ? 1 : 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 20_000,
+    colorScheme: 'dark',
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: CHROMIUM_PATH,
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--use-fake-device-for-media-stream',
+        // After a failed request, Firestore tests the network by loading an image from Google.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e', use: { viewport: PHONE_VIEWPORT } },
+    ...[PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT].map((viewport) => ({
+      name: `${viewport.width}x${viewport.height}`,
+      testDir: 'tests/screenshots',
+      use: { viewport, deviceScaleFactor: 2 },
+    })),
+  ],
+});

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export * from '../backend';
+export * from './captureScene';
+export * from './fixtures';
+export { goOffline, goOnline, restartApp, setBackendReachable } from './network';
