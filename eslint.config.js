@@ -86,7 +86,14 @@ const UNSUPPORTED_IN_HERMES = [
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'test-results', 'screenshots', '.emulator-data']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'test-results',
+    'screenshots',
+    '.emulator-data',
+    'tmp',
+  ]),
   expoConfig,
   prettierConfig,
   {
