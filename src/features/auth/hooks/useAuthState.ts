@@ -1,9 +1,9 @@
-import { onAuthStateChanged } from 'firebase/auth';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/lib/dependencies';
 
 import { readLastUid, writeLastUid } from '../services/lastUid';
+import { subscribeToUser } from '../services/signedInUser';
 
 export type AuthState =
   { status: 'restoring' } | { status: 'signedOut' } | { status: 'signedIn'; uid: string };
@@ -18,18 +18,18 @@ function readInitialState(): AuthState {
  * restored user. Auth's answer then confirms or replaces that state.
  */
 export function useAuthState(): AuthState {
-  const { auth } = useDependencies().firebase;
+  const { firebase } = useDependencies();
   const [authState, setAuthState] = useState(readInitialState);
 
   useEffect(
     () =>
-      onAuthStateChanged(auth, (user) => {
+      subscribeToUser(firebase, (user) => {
         writeLastUid(user?.uid ?? null);
         setAuthState(
           user ? { status: 'signedIn', uid: user.uid } : { status: 'signedOut' }
         );
       }),
-    [auth]
+    [firebase]
   );
 
   return authState;

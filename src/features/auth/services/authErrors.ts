@@ -21,9 +21,19 @@ const MESSAGE_KEY_BY_CODE: Record<string, MessageKey> = {
   'auth/network-request-failed': 'offline',
 };
 
+function getMessageKey(error: unknown): MessageKey | undefined {
+  return error instanceof FirebaseError ? MESSAGE_KEY_BY_CODE[error.code] : undefined;
+}
+
 /** Like `getErrorMessage`, and also words the errors of Firebase Authentication. */
 export function getAuthErrorMessage(error: unknown): string {
-  const key =
-    error instanceof FirebaseError ? MESSAGE_KEY_BY_CODE[error.code] : undefined;
+  const key = getMessageKey(error);
   return key ? i18n.t(`errors.${key}`, { ns: 'auth' }) : getErrorMessage(error);
+}
+
+/** The email is known here, so wrong credentials can only mean the password. */
+export function getReauthenticationErrorMessage(error: unknown): string {
+  return getMessageKey(error) === 'wrongCredentials'
+    ? i18n.t('errors.wrongPassword', { ns: 'auth' })
+    : getAuthErrorMessage(error);
 }

@@ -1,38 +1,20 @@
-import {
-  EmailAuthProvider,
-  reauthenticateWithCredential,
-  type User,
-} from 'firebase/auth';
+import { EmailAuthProvider, reauthenticateWithCredential } from 'firebase/auth';
 
 import type { Session } from '@/lib/session';
 
 import { requestGoogleCredential } from './authentication';
-
-export interface SignInMethod {
-  provider: 'password' | 'google';
-  email: string;
-}
-
-export function getSignInMethod({ email, providerData }: User): SignInMethod {
-  const hasPassword = providerData.some(
-    ({ providerId }) => providerId === EmailAuthProvider.PROVIDER_ID
-  );
-  return { provider: hasPassword ? 'password' : 'google', email: email ?? '' };
-}
+import { describeUser } from './signedInUser';
 
 /**
  * Signs the same user in again, which renews the ID token's `auth_time`. `password` is unused
  * for a Google account. Resolves to false when the user cancels.
  */
-export async function reauthenticate(
-  session: Session,
-  password: string
-): Promise<boolean> {
+export async function reauthenticate(session: Session, password: string): Promise<boolean> {
   const user = session.firebase.auth.currentUser;
   if (!user) {
     throw new Error(`uid ${session.uid} is no longer signed in`);
   }
-  const { provider, email } = getSignInMethod(user);
+  const { provider, email } = describeUser(user);
   const credential =
     provider === 'password'
       ? EmailAuthProvider.credential(email, password)
