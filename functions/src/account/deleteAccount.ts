@@ -4,12 +4,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import {
   createCallableError,
-  getCollectionRef,
   getDocumentRef,
   readDocument,
   runTransaction,
   type CallerAuth,
 } from '../core';
+import { deleteUserInvitations } from '../invitations';
 import { hasAuthUser } from '../profile';
 import { withdrawFromProjects } from './withdrawFromProjects';
 
@@ -36,18 +36,6 @@ function deleteProfile(uid: string): Promise<void> {
   });
 }
 
-async function deleteInvitations(uid: string): Promise<void> {
-  const queries = [
-    getCollectionRef(COLLECTIONS.invitations).where('toId', '==', uid),
-    getCollectionRef(COLLECTIONS.invitations).where('fromId', '==', uid),
-    getCollectionRef(COLLECTIONS.inviteLinks).where('fromId', '==', uid),
-  ];
-  for (const query of queries) {
-    const { docs } = await query.get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
-}
-
 /**
  * Every step is idempotent. The profile goes first, because rules and callables refuse a uid
  * without one, so no new data arrives meanwhile. The Auth user goes last, so that the user
@@ -61,7 +49,7 @@ export async function deleteAccount(auth: CallerAuth): Promise<void> {
   assertRecentSignIn(auth);
 
   await deleteProfile(uid);
-  await deleteInvitations(uid);
+  await deleteUserInvitations(uid);
   await withdrawFromProjects(uid);
   await getFirestore().recursiveDelete(getFirestore().doc(`users/${uid}`));
   await getAuth().deleteUser(uid);

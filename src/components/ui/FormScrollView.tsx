@@ -15,6 +15,8 @@ interface FormScrollViewProps {
   children: ReactNode;
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */
   footer?: ReactNode;
+  /** The height to keep visible under the focused field, such as for a submit button. */
+  fieldClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ interface FormScrollViewProps {
 export function FormScrollView({
   children,
   footer,
+  fieldClearance = FIELD_CLEARANCE,
   contentStyle,
 }: FormScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -30,7 +33,7 @@ export function FormScrollView({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeightAboveKeyboard + FIELD_CLEARANCE}
+        bottomOffset={footerHeightAboveKeyboard + fieldClearance}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.scrollView}

@@ -5,8 +5,18 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { COLORS, getWriterColor } from '@/constants/theme';
 
 const GRADIENTS = [
-  { id: 'topRight', color: COLORS.accent, opacity: 0.24, bounds: { x: '-12%', y: '-36%', width: '200%', height: '80%' } },
-  { id: 'left', color: getWriterColor(2), opacity: 0.16, bounds: { x: '-80%', y: '-4%', width: '160%', height: '64%' } },
+  {
+    id: 'topRight',
+    color: COLORS.accent,
+    opacity: 0.24,
+    bounds: { x: '-12%', y: '-36%', width: '200%', height: '80%' },
+  },
+  {
+    id: 'left',
+    color: getWriterColor(2),
+    opacity: 0.16,
+    bounds: { x: '-80%', y: '-4%', width: '160%', height: '64%' },
+  },
 ];
 
 /** Each gradient fills its own rectangle, which stretches the circle into an ellipse. */

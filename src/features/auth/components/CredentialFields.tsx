@@ -8,7 +8,11 @@ import { SPACING } from '@/constants/theme';
 import type { AuthForm } from '../hooks/useAuthForm';
 import { MIN_PASSWORD_LENGTH } from '../services/credentials';
 
-export function CredentialFields({ form: { mode, formik } }: { form: AuthForm }): ReactElement {
+export function CredentialFields({
+  form: { mode, formik },
+}: {
+  form: AuthForm;
+}): ReactElement {
   const { t } = useTranslation('auth');
   const passwordRef = useRef<TextInput>(null);
   const errors = formik.submitCount > 0 ? formik.errors : {};

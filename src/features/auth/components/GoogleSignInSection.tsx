@@ -7,7 +7,10 @@ import { Button, ErrorText, SpinnerOverlay, Text } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useDependencies } from '@/lib/dependencies';
 
-import { requestGoogleCredential, signInWithGoogleCredential } from '../services/authentication';
+import {
+  requestGoogleCredential,
+  signInWithGoogleCredential,
+} from '../services/authentication';
 import { getAuthErrorMessage } from '../services/authErrors';
 
 export function GoogleSignInSection(): ReactElement {

@@ -39,7 +39,9 @@ export function ReauthenticationForm({
   const errorMessage = error ? getReauthenticationErrorMessage(error) : undefined;
   return (
     <View style={styles.form}>
-      <Text tone="secondary">{t(`reauthenticate.${user.provider}Prompt`, { email: user.email })}</Text>
+      <Text tone="secondary">
+        {t(`reauthenticate.${user.provider}Prompt`, { email: user.email })}
+      </Text>
       {needsPassword ? (
         <TextField
           label={t('password')}

@@ -76,7 +76,11 @@ export function SignInScreen(): ReactElement {
         </View>
         <ErrorText message={form.errorMessage} />
         {resetEmail !== null && (
-          <Banner tone="success" icon={MailCheck} message={t('resetPassword.sent', { email: resetEmail })} />
+          <Banner
+            tone="success"
+            icon={MailCheck}
+            message={t('resetPassword.sent', { email: resetEmail })}
+          />
         )}
         <Button label={t(`${mode}.submit`)} onPress={() => form.formik.handleSubmit()} />
         {socialSignIn && mode !== 'resetPassword' && <GoogleSignInSection />}
@@ -88,7 +92,8 @@ export function SignInScreen(): ReactElement {
             onPress={() => changeMode(mode === 'signIn' ? 'createAccount' : 'signIn')}
           >
             <Text tone="secondary" align="center">
-              {t(`${mode}.switchPrompt`)} <Text weight="semibold">{t(`${mode}.switchAction`)}</Text>
+              {t(`${mode}.switchPrompt`)}{' '}
+              <Text weight="semibold">{t(`${mode}.switchAction`)}</Text>
             </Text>
           </Touchable>
         </View>
@@ -107,7 +112,11 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  forgotPassword: { alignSelf: 'flex-end', marginRight: -SPACING.md, marginBottom: -SPACING.md },
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginRight: -SPACING.md,
+    marginBottom: -SPACING.md,
+  },
   footer: { flexGrow: 1, justifyContent: 'flex-end' },
   switchMode: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

@@ -7,7 +7,11 @@ import { Keyboard } from 'react-native';
 import { useDependencies } from '@/lib/dependencies';
 import { validateForm } from '@/lib/forms';
 
-import { createAccount, sendPasswordReset, signInWithPassword } from '../services/authentication';
+import {
+  createAccount,
+  sendPasswordReset,
+  signInWithPassword,
+} from '../services/authentication';
 import { getAuthErrorMessage } from '../services/authErrors';
 import {
   createAccountSchema,
@@ -70,6 +74,8 @@ export function useAuthForm(): AuthForm {
     isPending: request.isPending,
     errorMessage: request.error && getAuthErrorMessage(request.error),
     resetEmail:
-      mode === 'resetPassword' && request.isSuccess ? normalizeEmail(request.variables.email) : null,
+      mode === 'resetPassword' && request.isSuccess
+        ? normalizeEmail(request.variables.email)
+        : null,
   };
 }

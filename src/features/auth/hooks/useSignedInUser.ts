@@ -2,7 +2,11 @@ import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/lib/dependencies';
 
-import { describeUser, subscribeToUser, type SignedInUser } from '../services/signedInUser';
+import {
+  describeUser,
+  subscribeToUser,
+  type SignedInUser,
+} from '../services/signedInUser';
 
 /** Also `null` inside a session, until Auth has restored its user. */
 export function useSignedInUser(): SignedInUser | null {

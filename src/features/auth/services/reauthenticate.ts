@@ -9,7 +9,10 @@ import { describeUser } from './signedInUser';
  * Signs the same user in again, which renews the ID token's `auth_time`. `password` is unused
  * for a Google account. Resolves to false when the user cancels.
  */
-export async function reauthenticate(session: Session, password: string): Promise<boolean> {
+export async function reauthenticate(
+  session: Session,
+  password: string
+): Promise<boolean> {
   const user = session.firebase.auth.currentUser;
   if (!user) {
     throw new Error(`uid ${session.uid} is no longer signed in`);

@@ -10,7 +10,12 @@ export interface SignedInUser {
   provider: 'password' | 'google';
 }
 
-export function describeUser({ uid, email, displayName, providerData }: User): SignedInUser {
+export function describeUser({
+  uid,
+  email,
+  displayName,
+  providerData,
+}: User): SignedInUser {
   const hasPassword = providerData.some(
     ({ providerId }) => providerId === EmailAuthProvider.PROVIDER_ID
   );

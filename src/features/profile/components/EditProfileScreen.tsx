@@ -18,7 +18,15 @@ export function EditProfileScreen(): ReactElement {
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
   const form = useProfileForm({
-    initialValues: pick(profile, ['displayName', 'handle', 'role', 'genres', 'skills', 'bio', 'searchable']),
+    initialValues: pick(profile, [
+      'displayName',
+      'handle',
+      'role',
+      'genres',
+      'skills',
+      'bio',
+      'searchable',
+    ]),
     onSaved: () => setIsSaved(true),
   });
 

@@ -1,6 +1,12 @@
 import { GENRES, LIMITS, PROFILE_ROLES, SKILLS } from '@couplet/domain';
 import { compact } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 

@@ -14,7 +14,10 @@ interface ProfileSetupScreenProps {
   headerAction: ReactNode;
 }
 
-export function ProfileSetupScreen({ suggestedName, headerAction }: ProfileSetupScreenProps): ReactElement {
+export function ProfileSetupScreen({
+  suggestedName,
+  headerAction,
+}: ProfileSetupScreenProps): ReactElement {
   const { t } = useTranslation('profile');
   const form = useProfileForm({
     suggestsHandle: true,

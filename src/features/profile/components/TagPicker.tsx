@@ -36,7 +36,10 @@ export function TagPicker<Tag extends string>({
   }
 
   return (
-    <ChipField label={label} counter={t('selectedCount', { selectedCount: selectedTags.length, limit })}>
+    <ChipField
+      label={label}
+      counter={t('selectedCount', { selectedCount: selectedTags.length, limit })}
+    >
       {tags.map((tag) => (
         <Chip
           key={tag}

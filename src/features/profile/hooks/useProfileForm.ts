@@ -1,4 +1,9 @@
-import { LIMITS, profileFieldsSchema, suggestHandle, type ProfileFields } from '@couplet/domain';
+import {
+  LIMITS,
+  profileFieldsSchema,
+  suggestHandle,
+  type ProfileFields,
+} from '@couplet/domain';
 import { useFormik, type FormikProps } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +43,10 @@ export function useProfileForm({
     validateOnBlur: false,
     validate: (values) =>
       validateForm(profileFieldsSchema, values, {
-        handle: t('invalidHandle', { min: LIMITS.handleMinLength, max: LIMITS.handleMaxLength }),
+        handle: t('invalidHandle', {
+          min: LIMITS.handleMinLength,
+          max: LIMITS.handleMaxLength,
+        }),
       }),
     onSubmit: async (values, { setFieldError }) => {
       setSaveError(null);

@@ -3,7 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, FormScrollView, LoadableView, Screen, ScreenHeader, SectionHeader } from '@/components/ui';
+import {
+  Banner,
+  FormScrollView,
+  LoadableView,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+} from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { ReauthenticationForm } from '@/features/auth';
 import { useProjects } from '@/features/project';
@@ -23,14 +30,19 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('deleteAccount.title')} subtitle={t('deleteAccount.warning')} />
+      <ScreenHeader
+        title={t('deleteAccount.title')}
+        subtitle={t('deleteAccount.warning')}
+      />
       <LoadableView loadable={projects}>
         {(data) => (
           <FormScrollView fieldClearance={KEYBOARD_CLEARANCE}>
             <DeletionConsequences projects={data} />
             <View style={styles.confirmation}>
               <SectionHeader title={t('deleteAccount.confirm')} />
-              {!isOnline && <Banner icon={CloudOff} message={t('common:needsConnection')} />}
+              {!isOnline && (
+                <Banner icon={CloudOff} message={t('common:needsConnection')} />
+              )}
               <ReauthenticationForm
                 submitLabel={t('deleteAccount.submit')}
                 isDisabled={!isOnline}

@@ -13,10 +13,17 @@ import { useSession } from '@/lib/session';
 
 import { SettingsSection } from './SettingsSection';
 
-export function DeletionConsequences({ projects }: { projects: Project[] }): ReactElement {
+export function DeletionConsequences({
+  projects,
+}: {
+  projects: Project[];
+}): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
   const { uid } = useSession();
-  const successions = projects.map((project) => ({ project, ...getProjectSuccession(project, uid) }));
+  const successions = projects.map((project) => ({
+    project,
+    ...getProjectSuccession(project, uid),
+  }));
   const transfers = successions.filter((succession) => succession.kind === 'transfer');
   const purgeCount = successions.filter(({ kind }) => kind === 'purge').length;
 
@@ -29,19 +36,27 @@ export function DeletionConsequences({ projects }: { projects: Project[] }): Rea
               key={project.id}
               leading={<ProjectCover projectId={project.id} size={40} />}
               title={project.title}
-              subtitle={t('passesTo', { name: getWriter(project, successorId).displayName })}
+              subtitle={t('passesTo', {
+                name: getWriter(project, successorId).displayName,
+              })}
             />
           ))}
         </SettingsSection>
       )}
       <SettingsSection title={t('deleted')}>
-        {purgeCount > 0 && <ListRow icon={Music} title={t('soloSongs', { count: purgeCount })} />}
+        {purgeCount > 0 && (
+          <ListRow icon={Music} title={t('soloSongs', { count: purgeCount })} />
+        )}
         <ListRow icon={CircleUserRound} title={t('profile')} />
         <ListRow icon={Lock} title={t('privateData')} />
       </SettingsSection>
       <SettingsSection title={t('kept')}>
         <ListRow icon={PenLine} title={t('lines')} subtitle={t('linesDetail')} />
-        <ListRow icon={BadgeCheck} title={t('agreements')} subtitle={t('agreementsDetail')} />
+        <ListRow
+          icon={BadgeCheck}
+          title={t('agreements')}
+          subtitle={t('agreementsDetail')}
+        />
       </SettingsSection>
     </>
   );

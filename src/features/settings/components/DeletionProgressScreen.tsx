@@ -11,7 +11,11 @@ import { getRefusalReason } from '@/lib/firebase';
 import { getErrorMessage } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 
-import { clearAccountDataOnSignOut, deleteAccount, setIsDeletionRequested } from '../services/accountDeletion';
+import {
+  clearAccountDataOnSignOut,
+  deleteAccount,
+  setIsDeletionRequested,
+} from '../services/accountDeletion';
 
 interface DeletionProgressScreenProps {
   /** The server deletes the profile first, so while that exists nothing is lost yet. */
@@ -19,7 +23,9 @@ interface DeletionProgressScreenProps {
 }
 
 /** Replaces every other screen from the confirmation until the account is gone. */
-export function DeletionProgressScreen({ canCancel }: DeletionProgressScreenProps): ReactElement {
+export function DeletionProgressScreen({
+  canCancel,
+}: DeletionProgressScreenProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
   const session = useSession();
   const { mutate, error } = useMutation({
@@ -36,7 +42,9 @@ export function DeletionProgressScreen({ canCancel }: DeletionProgressScreenProp
     return (
       <Screen hasBottomInset>
         <EmptyState
-          illustration={<ActivityIndicator aria-hidden size="large" color={COLORS.text} />}
+          illustration={
+            <ActivityIndicator aria-hidden size="large" color={COLORS.text} />
+          }
           title={t('pendingTitle')}
           message={t('pendingMessage')}
         />
@@ -46,14 +54,25 @@ export function DeletionProgressScreen({ canCancel }: DeletionProgressScreenProp
   return (
     <Screen>
       <FormScrollView>
-        <EmptyState icon={TriangleAlert} title={t('failedTitle')} message={getErrorMessage(error)} />
+        <EmptyState
+          icon={TriangleAlert}
+          title={t('failedTitle')}
+          message={getErrorMessage(error)}
+        />
         {getRefusalReason(error) === 'recentSignInRequired' ? (
-          <ReauthenticationForm submitLabel={t('retry')} onReauthenticated={() => mutate()} />
+          <ReauthenticationForm
+            submitLabel={t('retry')}
+            onReauthenticated={() => mutate()}
+          />
         ) : (
           <Button label={t('retry')} variant="destructive" onPress={() => mutate()} />
         )}
         {canCancel && (
-          <Button label={t('cancel')} variant="outline" onPress={() => setIsDeletionRequested(session, false)} />
+          <Button
+            label={t('cancel')}
+            variant="outline"
+            onPress={() => setIsDeletionRequested(session, false)}
+          />
         )}
       </FormScrollView>
     </Screen>

@@ -51,7 +51,13 @@ export function ProfileScreen(): ReactElement {
         </SettingsSection>
 
         <SettingsSection title={t('account')}>
-          {user && <ListRow icon={Mail} title={user.email} subtitle={t(`signedInWith.${user.provider}`)} />}
+          {user && (
+            <ListRow
+              icon={Mail}
+              title={user.email}
+              subtitle={t(`signedInWith.${user.provider}`)}
+            />
+          )}
           <ListRow
             icon={LogOut}
             title={t('signOut.action')}
@@ -70,7 +76,10 @@ export function ProfileScreen(): ReactElement {
           {t('version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </ScrollView>
-      <SignOutSheet isOpen={isSignOutSheetOpen} onClose={() => setIsSignOutSheetOpen(false)} />
+      <SignOutSheet
+        isOpen={isSignOutSheetOpen}
+        onClose={() => setIsSignOutSheetOpen(false)}
+      />
     </Screen>
   );
 }

@@ -15,13 +15,20 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
   ];
   return (
     <View style={styles.summary}>
-      <Avatar size="xxl" initials={getInitials(profile.displayName)} color={getProfileColor(profile.id)} />
+      <Avatar
+        size="xxl"
+        initials={getInitials(profile.displayName)}
+        color={getProfileColor(profile.id)}
+      />
       <View style={styles.names}>
         <Text variant="heading" align="center">
           {profile.displayName}
         </Text>
         <Text tone="secondary" align="center">
-          {t('handleAndRole', { handle: profile.handle, role: t(`music:profileRoles.${profile.role}`) })}
+          {t('handleAndRole', {
+            handle: profile.handle,
+            role: t(`music:profileRoles.${profile.role}`),
+          })}
         </Text>
       </View>
       {profile.bio !== '' && <Text align="center">{profile.bio}</Text>}

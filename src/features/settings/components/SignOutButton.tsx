@@ -12,7 +12,12 @@ export function SignOutButton(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View>
-      <Button label={t('signOut.action')} variant="ghost" size="small" onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label={t('signOut.action')}
+        variant="ghost"
+        size="small"
+        onPress={() => setIsSheetOpen(true)}
+      />
       <SignOutSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );

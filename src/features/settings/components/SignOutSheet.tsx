@@ -24,7 +24,11 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
     <ConfirmSheet
       isOpen={isOpen}
       title={t('signOut.title')}
-      message={changeCount > 0 ? t('signOut.unsynced', { count: changeCount }) : t('signOut.synced')}
+      message={
+        changeCount > 0
+          ? t('signOut.unsynced', { count: changeCount })
+          : t('signOut.synced')
+      }
       confirmLabel={t('signOut.action')}
       onClose={onClose}
       // Signing out unmounts this sheet, so it waits for the dismissal.

@@ -1,7 +1,5 @@
-import { Archivo_400Regular } from '@expo-google-fonts/archivo/400Regular';
-import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
-import { Archivo_600SemiBold } from '@expo-google-fonts/archivo/600SemiBold';
-import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
+import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -12,17 +10,16 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { COLORS } from '@/constants/theme';
+import { ToastHost } from '@/components/ui';
+import { COLORS, FONTS } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
 
 void SplashScreen.preventAutoHideAsync();
 
-const FONT_ASSETS = {
-  Archivo_400Regular,
-  Archivo_500Medium,
-  Archivo_600SemiBold,
-  Archivo_700Bold,
-};
+/** Runs the requests made while signed out. Each session provides its own client. */
+const SIGNED_OUT_QUERY_CLIENT = new QueryClient({
+  defaultOptions: { mutations: { gcTime: 0, networkMode: 'always' } },
+});
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -38,7 +35,7 @@ const NAVIGATION_THEME: Theme = {
 
 /** The providers that every screen needs. `ExpoRoot` already provides the safe area. */
 export function RootLayout(): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
   // When a font fails to load, the app continues with the system font.
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -56,8 +53,13 @@ export function RootLayout(): ReactElement | null {
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider value={NAVIGATION_THEME}>
-            <StatusBar style="light" />
-            <Stack screenOptions={{ headerShown: false }} />
+            <QueryClientProvider client={SIGNED_OUT_QUERY_CLIENT}>
+              <TrueSheetProvider>
+                <StatusBar style="light" />
+                <Stack screenOptions={{ headerShown: false }} />
+                <ToastHost />
+              </TrueSheetProvider>
+            </QueryClientProvider>
           </ThemeProvider>
         </I18nextProvider>
       </KeyboardProvider>

@@ -1,0 +1,1 @@
+export { countChanges } from './services/unsyncedChanges';
