@@ -31,7 +31,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     padding: 0,
     color: COLORS.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
