@@ -1,0 +1,81 @@
+import { LIMITS } from '../../core';
+import { parseLyrics } from '../parseLyrics';
+import modelLabelledCases from './fixtures/pastedLyrics.json';
+
+test.each(modelLabelledCases)('parses the fixture $id', ({ input, expected }) => {
+  expect(parseLyrics(input)).toMatchObject(expected);
+});
+
+test.each([
+  ['Chorus ', 'chorus'],
+  ['[ CHORUS ]', 'chorus'],
+  ['Chorus (x2):', 'chorus'],
+  ['Chorus 2x', 'chorus'],
+  ['[Chorus] x3', 'chorus'],
+  ['Final Chorus', 'chorus'],
+  ['Refrão', 'chorus'],
+  ['2nd Verse', 'verse'],
+  ['Verse II.', 'verse'],
+  ['Verse One', 'verse'],
+  ['Verse 2 (Dana)', 'verse'],
+  ['[Verse 3 - Dana]', 'verse'],
+  ['**[Verse 1]**', 'verse'],
+  ['【Verse】', 'verse'],
+  ['Pre–Chorus 2', 'prechorus'],
+  ['--- Bridge ---', 'bridge'],
+  ['\u200bBridge', 'bridge'],
+  ['[Solo]', 'other'],
+  ['Guitar solo', 'other'],
+])('reads %j as a heading of kind %s', (heading, kind) => {
+  expect(parseLyrics(`${heading}\nLamps on the pier`)).toEqual([
+    { kind, lines: ['Lamps on the pier'], hasHeading: true },
+  ]);
+});
+
+test.each([
+  '(Stay)',
+  'Am I awake',
+  'Bridge over the cold canal',
+  'Solo',
+  'Break',
+  'Last drop',
+  'Break: my only rule',
+  '(Break) my heart again',
+  '(Bridge over water)',
+  '[whispered]',
+  '[C]',
+  '[C] Hold the door',
+  '1, 2, 3, 4',
+  '...',
+])('reads %j as a lyric', (line) => {
+  expect(parseLyrics(line)).toEqual([
+    { kind: 'verse', lines: [line], hasHeading: false },
+  ]);
+});
+
+test.each([
+  'Chorus: Hold the door',
+  '[Chorus] Hold the door',
+  '**Chorus:** Hold the door',
+])('keeps the lyric that follows the heading in %j', (line) => {
+  expect(parseLyrics(line)).toMatchObject([{ kind: 'chorus', lines: ['Hold the door'] }]);
+});
+
+test('returns no section for blank text', () => {
+  expect(parseLyrics(' \n\u200b\r\n')).toEqual([]);
+});
+
+test('wraps a line over the length limit at word boundaries', () => {
+  const text = 'harbour '.repeat(100).trim();
+
+  const lines = parseLyrics(text).flatMap((section) => section.lines);
+
+  expect(lines.map((line) => line.length)).toEqual([295, 295, 207]);
+  expect(lines.join(' ')).toBe(text);
+});
+
+test('wraps text without spaces between surrogate pairs', () => {
+  const text = `a${'🎸'.repeat(LIMITS.lineLength / 2)}`;
+
+  expect(parseLyrics(text)[0]?.lines).toEqual([text.slice(0, -2), '🎸']);
+});

@@ -1,0 +1,3 @@
+export * from './formatLyricsAsText';
+export * from './parseLyrics';
+export * from './wrapLine';

@@ -1,0 +1,44 @@
+import type { SectionKind } from '../lyrics/types';
+import { parseHeading } from './headings';
+import { wrapLine } from './wrapLine';
+
+/** Includes the soft breaks of word processors (vertical tab) and Apple Notes (U+2028). */
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+/** A zero-width word joiner. It marks a line as a lyric although it reads like a heading. */
+export const HEADING_ESCAPE = '\u2060';
+
+/** Invisible characters only, or a horizontal rule such as "---". */
+const STANZA_SEPARATOR = /^(?:[\s\p{Cf}]*|[-_=*—]{3,})$/u;
+
+export interface ParsedSection {
+  kind: SectionKind;
+  lines: string[];
+  /** False for a stanza without a heading, whose kind defaults to verse. */
+  hasHeading: boolean;
+}
+
+/** Splits pasted text into sections at headings and blank lines. Long lines wrap. */
+export function parseLyrics(text: string): ParsedSection[] {
+  const sections: ParsedSection[] = [];
+  let openSection: ParsedSection | null = null;
+
+  for (const rawLine of text.split(LINE_BREAK)) {
+    const line = rawLine.trim();
+    if (STANZA_SEPARATOR.test(line)) {
+      // A blank line between a heading and its first lyric does not end the section.
+      if (openSection?.lines.length !== 0) openSection = null;
+      continue;
+    }
+
+    const isEscaped = line.startsWith(HEADING_ESCAPE);
+    const heading = isEscaped ? null : parseHeading(line);
+    if (heading || !openSection) {
+      openSection = { kind: heading?.kind ?? 'verse', lines: [], hasHeading: !!heading };
+      sections.push(openSection);
+    }
+    const lyric = heading?.inlineText ?? (isEscaped ? line.slice(1) : line);
+    if (lyric !== '') openSection.lines.push(...wrapLine(lyric));
+  }
+  return sections;
+}

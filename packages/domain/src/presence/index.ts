@@ -1,0 +1,2 @@
+export * from './isDraftVisible';
+export * from './types';
