@@ -49,6 +49,36 @@ service cloud.firestore {
           'moodItems', 'mediaAssets', 'presence'
         ];
       }
+
+      match /presence/{uid} {
+        function isCursor(cursor) {
+          return hasExactFields(cursor, ['lineId', 'offset'])
+            && isText(cursor.lineId, 128)
+            && cursor.offset is int && cursor.offset >= 0 && cursor.offset <= 300;
+        }
+
+        function isDraftLine(line) {
+          return hasExactFields(line, ['id', 'sectionId', 'position', 'text', 'baseRev'])
+            && isText(line.id, 128)
+            && isText(line.sectionId, 128)
+            && isText(line.position, 1000)
+            && isText(line.text, 300)
+            && line.baseRev is int && line.baseRev >= 0;
+        }
+
+        function isPresence(data) {
+          return hasExactFields(data, ['id', 'subscriptionId', 'writeCount', 'cursor', 'draftLine'])
+            && data.id == uid
+            && isText(data.subscriptionId, 128)
+            && data.writeCount is int
+            && (data.cursor == null || isCursor(data.cursor))
+            && (data.draftLine == null || isDraftLine(data.draftLine));
+        }
+
+        // Account deletion removes memberships, so this frequent write skips the profile read.
+        allow create, update: if isUser(uid) && isMember(projectId) && isPresence(request.resource.data);
+        allow delete: if isUser(uid);
+      }
     }
 
     match /invitations/{invitationId} {

@@ -3,6 +3,7 @@ import type { RateLimitUsage } from './core';
 import type { BlockedProfile, Invitation, InviteLink } from './invitations';
 import type { Line, Section } from './lyrics';
 import type { Member } from './members';
+import type { Presence } from './presence';
 import type { HandleReservation, Profile } from './profile';
 import type { Project } from './project';
 
@@ -44,7 +45,7 @@ export const COLLECTIONS = {
   inviteLinks: defineRootCollection<InviteLink>('inviteLinks'),
 
   members: defineProjectCollection<Member>('members'),
-  presence: defineProjectCollection<StoredDocument>('presence'),
+  presence: defineProjectCollection<Presence>('presence'),
   sections: defineProjectCollection<Section>('sections'),
   lines: defineProjectCollection<Line>('lines'),
 

@@ -4,6 +4,8 @@ export * from './collections';
 export * from './core';
 export * from './invitations';
 export * from './lyrics';
+export * from './lyricText';
 export * from './members';
+export * from './presence';
 export * from './profile';
 export * from './project';
