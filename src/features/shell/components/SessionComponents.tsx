@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { RefusedChangeNotifier } from '@/features/sync';
+
 /** Components that stay mounted, above every screen, while a user with a profile is signed in. */
 export function SessionComponents(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <RefusedChangeNotifier />
+    </>
+  );
 }

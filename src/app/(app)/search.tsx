@@ -1,0 +1,1 @@
+export { CatalogSearchScreen as default } from '@/features/catalog';

@@ -1,0 +1,55 @@
+import type { Project } from '@couplet/domain';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Tag, Text, Touchable } from '@/components/ui';
+import { COLORS, SIZES, SPACING } from '@/constants/theme';
+import { listDetailLabels, ProjectCover } from '@/features/project';
+
+import { useDetailsEditor } from '../hooks/useDetailsEditor';
+import { DetailsSheet } from './DetailsSheet';
+
+export function DetailsSummary({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation('project');
+  const editor = useDetailsEditor(project);
+  const labels = listDetailLabels(project);
+
+  return (
+    <View>
+      <Touchable
+        label={[t('details.edit'), project.title, ...labels].join(', ')}
+        style={styles.summary}
+        onPress={editor.open}
+      >
+        <ProjectCover projectId={project.id} size={76} />
+        <View style={styles.text}>
+          <Text variant="heading">{project.title}</Text>
+          <View style={styles.tags}>
+            {labels.map((label) => (
+              <Tag key={label} label={label} tone="primary" size="regular" />
+            ))}
+            {labels.length === 0 && (
+              <Tag label={t('details.addDetails')} icon={Plus} size="regular" />
+            )}
+          </View>
+        </View>
+        <PencilLine size={SIZES.icon} color={COLORS.textSecondary} />
+      </Touchable>
+      <DetailsSheet editor={editor} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  text: { flex: 1, gap: 6, marginLeft: SPACING.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

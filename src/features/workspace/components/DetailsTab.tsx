@@ -1,0 +1,13 @@
+import type { Project } from '@couplet/domain';
+import type { ReactElement } from 'react';
+
+import { DetailsSummary } from './DetailsSummary';
+import { PaddedScrollView } from './PaddedScrollView';
+
+export function DetailsTab({ project }: { project: Project }): ReactElement {
+  return (
+    <PaddedScrollView>
+      <DetailsSummary project={project} />
+    </PaddedScrollView>
+  );
+}
