@@ -5,6 +5,10 @@ const PREVIEW_CSS = `
   html { background: ${COLORS.background}; color-scheme: dark; }
   * { outline: none; scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   textarea { field-sizing: content; }
+  /* A browser scrolls hidden overflow to reveal an input that is focused while its sheet slides in. */
+  [data-vaul-detached-wrapper], [data-vaul-drawer] { overflow: clip !important; }
+  /* react-native-web ignores thumbColor while a switch is on. */
+  div:has(+ input[role="switch"]) { background-color: ${COLORS.text} !important; }
 `;
 
 export function applyPreviewStyles(): void {

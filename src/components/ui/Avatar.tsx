@@ -97,6 +97,6 @@ export function AvatarStack({
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
-  stack: { flexDirection: 'row', paddingLeft: 4 },
-  ring: { marginLeft: -4, padding: 1.5, borderRadius: RADII.full },
+  stack: { flexDirection: 'row', paddingLeft: 3 },
+  ring: { marginLeft: -3, padding: 1.5, borderRadius: RADII.full },
 });

@@ -30,6 +30,7 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        placeholderTextColor={COLORS.textSecondary}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -85,6 +85,17 @@ describe('Sheet', () => {
       screen.getByText('Saved')
     );
   });
+
+  test('leaves at the root a toast that was shown before it opened', async () => {
+    renderSheet();
+    act(() => showToast({ message: 'Deleted' }));
+
+    await openSheet();
+
+    expect(
+      within(screen.UNSAFE_getByType(ToastHost)).getByText('Deleted')
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('ActionSheet', () => {

@@ -146,7 +146,7 @@ export function PresentedSheet({
 
 const styles = StyleSheet.create({
   header: { zIndex: 1 },
-  toast: { top: SPACING.lg },
+  toast: { top: 20 },
   tallBody: { height: '100%' },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   footer: { gap: 10, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },

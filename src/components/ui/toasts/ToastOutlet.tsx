@@ -8,7 +8,13 @@ import { COLORS, RADII, SIZES, SPACING, withOpacity } from '@/constants/theme';
 
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { hideToast, registerToastOutlet, useToastStore, type Toast } from './toastStore';
+import {
+  hideToast,
+  registerToastOutlet,
+  selectOutletToast,
+  useToastStore,
+  type Toast,
+} from './toastStore';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -56,9 +62,7 @@ export function ToastOutlet({
   style: StyleProp<ViewStyle>;
 }): ReactElement | null {
   const outletId = useId();
-  const toast = useToastStore((state) =>
-    state.outletIds.at(-1) === outletId ? state.toast : null
-  );
+  const toast = useToastStore((state) => selectOutletToast(state, outletId));
 
   useEffect(() => registerToastOutlet(outletId), [outletId]);
 
@@ -83,16 +87,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 480,
     paddingHorizontal: SPACING.lg,
     borderWidth: 1,
     borderColor: COLORS.fill,
-    borderRadius: RADII.sheet,
+    borderRadius: RADII.card,
     backgroundColor: COLORS.controlSelected,
     boxShadow: `0 6px 20px ${withOpacity(COLORS.background, 0.5)}`,
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: 13 },
+  message: { flex: 1, paddingVertical: 15 },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

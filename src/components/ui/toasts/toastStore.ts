@@ -9,12 +9,14 @@ interface ToastOptions {
 
 export interface Toast extends ToastOptions {
   id: number;
+  /** The outlets that were mounted when the toast was shown. */
+  outletIds: string[];
 }
 
 interface ToastState {
   toast: Toast | null;
   shownCount: number;
-  /** In mount order. Only the last outlet, which is the topmost, draws the toast. */
+  /** In mount order, so the last outlet is the topmost. */
   outletIds: string[];
 }
 
@@ -26,11 +28,20 @@ export const useToastStore = create<ToastState>(() => ({
 
 /** Replaces the visible toast. Callable outside React. */
 export function showToast(options: ToastOptions): void {
-  useToastStore.setState(({ shownCount }) => ({
-    toast: { ...options, id: shownCount },
+  useToastStore.setState(({ shownCount, outletIds }) => ({
+    toast: { ...options, id: shownCount, outletIds },
     shownCount: shownCount + 1,
   }));
   AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+/** The topmost outlet draws the toast, except that of a sheet that opened after it was shown. */
+export function selectOutletToast(
+  { toast, outletIds }: ToastState,
+  outletId: string
+): Toast | null {
+  const eligibleIds = outletIds.filter((id) => toast?.outletIds.includes(id));
+  return outletId === (eligibleIds.at(-1) ?? outletIds[0]) ? toast : null;
 }
 
 export function hideToast(): void {
