@@ -1,1 +1,12 @@
-export { blockedProfilesCollection } from './services/blockedProfiles';
+export { BlockedPeopleScreen } from './components/BlockedPeopleScreen';
+export { BlockMenu } from './components/BlockMenu';
+export { InviteCodeSheet } from './components/InviteCodeSheet';
+export { InviteCowriterButton } from './components/InviteCowriterButton';
+export { InviteLinkScreen } from './components/InviteLinkScreen';
+export { InviteProfileButton } from './components/InviteProfileButton';
+export { InviteToProjectButton } from './components/InviteToProjectButton';
+export { PendingInvitationList } from './components/PendingInvitationList';
+export { useBlockedProfileIds } from './hooks/useBlockedProfileIds';
+export { useReceivedInvitations } from './hooks/useInvitations';
+export { blockedProfilesCollection, unblockProfile } from './services/blockedProfiles';
+export { acceptInvitation, declineInvitation } from './services/invitations';

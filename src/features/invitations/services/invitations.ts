@@ -18,6 +18,9 @@ import {
   defineSentInvitationsQuery,
 } from './invitationQueries';
 
+export type InvitationRequest =
+  RequestOf<typeof inviteProfileCallable> | RequestOf<typeof inviteByHandleCallable>;
+
 /** A recipient who is not searchable is known by their handle alone. */
 export function getRecipientName({ toName, toHandle }: Invitation): string {
   return toName ?? `@${toHandle}`;
@@ -25,8 +28,7 @@ export function getRecipientName({ toName, toHandle }: Invitation): string {
 
 export async function sendInvitation(
   session: Session,
-  request:
-    RequestOf<typeof inviteProfileCallable> | RequestOf<typeof inviteByHandleCallable>
+  request: InvitationRequest
 ): Promise<Invitation> {
   const invitation = await ('handle' in request
     ? callFunction(session, inviteByHandleCallable, request)

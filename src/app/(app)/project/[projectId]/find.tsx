@@ -1,0 +1,1 @@
+export { FindForProjectScreen as default } from '@/features/search';

@@ -1,0 +1,1 @@
+export { WriterProfileScreen as default } from '@/features/search';

@@ -1,0 +1,2 @@
+export { InboxScreen } from './components/InboxScreen';
+export { useInboxItemCount } from './hooks/useInboxItems';

@@ -1,0 +1,1 @@
+export { WritersCard } from './components/WritersCard';

@@ -1,0 +1,2 @@
+export { FindForProjectScreen, FindScreen } from './components/FindScreen';
+export { WriterProfileScreen } from './components/WriterProfileScreen';
