@@ -35,6 +35,7 @@ export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextInput } from './TextInput';
+export { showErrorToast } from './toasts/showErrorToast';
 export { ToastHost } from './toasts/ToastHost';
 export { showToast } from './toasts/toastStore';
 export { Touchable } from './Touchable';

@@ -9,7 +9,7 @@ const GROUP_LENGTH = 4;
 export const INVITE_CODE_LENGTH = 16;
 
 const CODE_PATTERN = new RegExp(`^[${ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
-const LINK_PATTERN = /invite\/([0-9A-Z-]+)/;
+const LINK_PATTERN = /INVITE\/([0-9A-Z-]+)/;
 const GROUPED_CODE_PATTERN = /\b[0-9A-Z]{4}(?:-[0-9A-Z]{4}){3}\b/;
 
 /** Takes `INVITE_CODE_LENGTH` random bytes. 256 is a multiple of 32, so no character is favoured. */

@@ -7,14 +7,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingTabBar, type TabBarItem } from '@/components/navigation';
+import { useInboxItemCount } from '@/features/inbox';
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('navigation');
+  const inboxItemCount = useInboxItemCount();
   // Each key is the name of a route in `app/(app)/(tabs)`.
   const items: TabBarItem[] = [
     { key: 'index', label: t('tabs.catalog'), icon: Library },
     { key: 'find', label: t('tabs.find'), icon: UsersRound },
-    { key: 'inbox', label: t('tabs.inbox'), icon: Inbox },
+    { key: 'inbox', label: t('tabs.inbox'), icon: Inbox, badgeCount: inboxItemCount },
     { key: 'profile', label: t('tabs.profile'), icon: CircleUserRound },
   ];
 
