@@ -37,7 +37,7 @@ export function useSentInvitations(): Invitation[] {
 
 export function useSendInvitation(): UseMutationResult<
   Invitation,
-  Error,
+  unknown,
   InvitationRequest
 > {
   const session = useSession();
