@@ -12,10 +12,12 @@ import { ProjectCover } from '@/features/project';
 import { playHaptic } from '@/lib/haptics';
 import { formatRelativeTime } from '@/lib/i18n';
 import { useIsOnline, useSession } from '@/lib/session';
+import { useCurrentTime } from '@/lib/time';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
   const { t } = useTranslation('inbox');
   const session = useSession();
+  const now = useCurrentTime();
   const isOnline = useIsOnline();
   const { projectId, projectTitle, fromId, fromName, createdAt } = invitation;
 
@@ -43,7 +45,8 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
             {projectTitle}
           </Text>
           <Text variant="small" tone="secondary">
-            {t('invitation.from', { name: fromName })} · {formatRelativeTime(createdAt)}
+            {t('invitation.from', { name: fromName })} ·{' '}
+            {formatRelativeTime(createdAt, now)}
           </Text>
         </View>
         <BlockMenu

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Tag } from '@/components/ui';
 import { useIsOnline, useSession } from '@/lib/session';
+import { useCurrentTime } from '@/lib/time';
 
 import { useSendInvitation, useSentInvitations } from '../hooks/useInvitations';
 import { getInviteStatus } from '../services/inviteStatus';
@@ -26,8 +27,9 @@ export function InviteProfileButton({
   const { uid } = useSession();
   const isOnline = useIsOnline();
   const { mutate, isPending } = useSendInvitation();
+  const now = useCurrentTime();
   const toId = recipient.id;
-  const status = getInviteStatus(project, useSentInvitations(), { uid, toId });
+  const status = getInviteStatus(project, useSentInvitations(), { uid, toId, now });
   const sharedProps = {
     size,
     isLoading: isPending,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { ProjectPickerSheet } from '@/features/project';
 import { useIsOnline, useSession } from '@/lib/session';
+import { useCurrentTime } from '@/lib/time';
 
 import { useSendInvitation, useSentInvitations } from '../hooks/useInvitations';
 import { getInviteStatus } from '../services/inviteStatus';
@@ -24,10 +25,11 @@ export function InviteToProjectButton({
   const sentInvitations = useSentInvitations();
   const { mutate, isPending } = useSendInvitation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const now = useCurrentTime();
   const toId = recipient.id;
 
   function getProjectStatus(project: Project): { text?: string; isDisabled: boolean } {
-    const status = getInviteStatus(project, sentInvitations, { uid, toId });
+    const status = getInviteStatus(project, sentInvitations, { uid, toId, now });
     return { text: status?.text, isDisabled: status !== null };
   }
 

@@ -11,6 +11,7 @@ import { COLORS, RADII, SIZES } from '@/constants/theme';
 import { formatDate } from '@/lib/i18n';
 import { getLoadedData, useLiveQuery } from '@/lib/queries';
 import { useSession } from '@/lib/session';
+import { useCurrentTime } from '@/lib/time';
 
 import { useSentInvitations } from '../hooks/useInvitations';
 import { defineInviteLinksQuery } from '../services/invitationQueries';
@@ -63,7 +64,8 @@ export function PendingInvitationList({
 }): ReactElement {
   const { t } = useTranslation('invitations');
   const session = useSession();
-  const openInvitations = listOpenInvitations(useSentInvitations(), projectId);
+  const now = useCurrentTime();
+  const openInvitations = listOpenInvitations(useSentInvitations(), projectId, now);
   const links = getLoadedData(useLiveQuery(defineInviteLinksQuery(session.uid))) ?? [];
 
   return (
@@ -87,7 +89,7 @@ export function PendingInvitationList({
           }
         />
       ))}
-      {listUsableLinks(links, projectId).map((link) => (
+      {listUsableLinks(links, projectId, now).map((link) => (
         <ListRow
           key={link.id}
           title={t('link.title')}

@@ -24,9 +24,9 @@ function describeDecline(resendTime: number): string {
 export function getInviteStatus(
   project: Project,
   sentInvitations: readonly Invitation[],
-  { uid, toId }: { uid: string; toId: string }
+  { uid, toId, now }: { uid: string; toId: string; now: number }
 ): InviteStatus | null {
-  const refusal = findInviteRefusal(project, sentInvitations, toId, Date.now());
+  const refusal = findInviteRefusal(project, sentInvitations, toId, now);
   const reason =
     project.ownerId === uid || refusal?.reason === 'alreadyMember'
       ? refusal?.reason
@@ -47,16 +47,17 @@ export function getInviteStatus(
 /** The project's pending invitations, and declined ones that cannot be sent again yet. */
 export function listOpenInvitations(
   sentInvitations: readonly Invitation[],
-  projectId: string
+  projectId: string,
+  now: number
 ): { invitation: Invitation; statusText: string }[] {
   const invitations = sentInvitations.filter((sent) => sent.projectId === projectId);
   return sortBy(invitations, ['createdAt']).flatMap((invitation) => {
     if (invitation.status === 'pending') {
-      const time = formatRelativeTime(invitation.createdAt);
+      const time = formatRelativeTime(invitation.createdAt, now);
       const statusText = i18n.t('pending.invited', { ns: 'invitations', time });
       return { invitation, statusText };
     }
-    const resendTime = getResendTime(invitation, Date.now());
+    const resendTime = getResendTime(invitation, now);
     return resendTime === null
       ? []
       : { invitation, statusText: describeDecline(resendTime) };
@@ -66,10 +67,11 @@ export function listOpenInvitations(
 /** The listener's own expiry filter is fixed at the time when it started. */
 export function listUsableLinks(
   links: readonly InviteLink[],
-  projectId: string
+  projectId: string,
+  now: number
 ): InviteLink[] {
   return sortBy(
-    links.filter((link) => link.projectId === projectId && link.expiresAt > Date.now()),
+    links.filter((link) => link.projectId === projectId && link.expiresAt > now),
     ['createdAt']
   );
 }
