@@ -1,6 +1,7 @@
 import './adminApp';
 
 export * from './callAs';
+export * from './catalog';
 export * from './documents';
 export * from './projects';
 export * from './users';
