@@ -116,6 +116,19 @@ service cloud.firestore {
         allow create, update: if canWriteAs(uid) && isValidFolder(request.resource.data);
       }
 
+      match /privateNotes/{projectId} {
+        function isValidNote(note) {
+          return hasExactFields(note, ['id', 'projectTitle', 'body', 'rev', 'updatedAt'])
+            && note.id == projectId
+            && isText(note.projectTitle, 100)
+            && isText(note.body, 20000)
+            && note.rev == (resource == null ? 1 : resource.data.rev + 1)
+            && note.updatedAt is int;
+        }
+
+        allow create, update: if canWriteAs(uid) && isValidNote(request.resource.data);
+      }
+
       match /catalogEntries/{projectId} {
         allow create, update: if canWriteAs(uid)
           && hasExactFields(request.resource.data, ['id', 'folderId'])

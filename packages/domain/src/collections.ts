@@ -4,6 +4,7 @@ import type { BlockedProfile, Invitation, InviteLink } from './invitations';
 import type { Line, Section } from './lyrics';
 import type { Member } from './members';
 import type { Presence } from './presence';
+import type { PrivateNote } from './notes';
 import type { HandleReservation, Profile } from './profile';
 import type { Project } from './project';
 
@@ -52,5 +53,6 @@ export const COLLECTIONS = {
   folders: defineUserCollection<Folder>('folders'),
   catalogEntries: defineUserCollection<CatalogEntry>('catalogEntries'),
   blockedProfiles: defineUserCollection<BlockedProfile>('blockedProfiles'),
+  privateNotes: defineUserCollection<PrivateNote>('privateNotes'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

@@ -1,9 +1,10 @@
 export { getProfileColor } from './components/identityColors';
 export { ProjectCover } from './components/ProjectCover';
 export { ProjectPickerSheet } from './components/ProjectPickerSheet';
+export { ProjectRoute } from './components/ProjectRoute';
 export { WriterAvatar } from './components/WriterAvatar';
 export { useIsProjectOnServer, useProject, useProjects } from './hooks/useProjects';
-export { listDetailLabels } from './services/projectLabels';
+export { getSectionLabel, listDetailLabels } from './services/projectLabels';
 export {
   createProject,
   createProjectMutation,

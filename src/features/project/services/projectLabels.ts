@@ -1,4 +1,4 @@
-import type { ProjectDetails } from '@couplet/domain';
+import type { ProjectDetails, SectionKind } from '@couplet/domain';
 
 import { i18n } from '@/lib/i18n';
 
@@ -10,4 +10,13 @@ export function listDetailLabels({ musicalKey, bpm, genre }: ProjectDetails): st
     bpm === null ? null : i18n.t('bpm', { ns: 'music', bpm }),
     genre && i18n.t(`genres.${genre}`, { ns: 'music' }),
   ].filter((label) => label !== null);
+}
+
+/** "Verse 2", or "Chorus" for a section that `numberSections` left unnumbered. */
+export function getSectionLabel(section: {
+  kind: SectionKind;
+  number: number | null;
+}): string {
+  const kindLabel = i18n.t(`sectionKinds.${section.kind}`, { ns: 'music' });
+  return section.number === null ? kindLabel : `${kindLabel} ${section.number}`;
 }

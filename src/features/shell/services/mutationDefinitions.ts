@@ -5,6 +5,7 @@ import {
   updateProjectDeletionMutation,
   updateProjectDetailsMutation,
 } from '@/features/project';
+import { savePrivateNoteMutation } from '@/features/notes';
 import type { SessionMutation } from '@/lib/session';
 
 /** Every kind of queued write. The queue needs them at start-up to replay what it stored. */
@@ -15,4 +16,5 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   folderCollection.mutation,
   catalogEntryCollection.mutation,
   blockedProfilesCollection.mutation,
+  savePrivateNoteMutation,
 ];

@@ -1,0 +1,2 @@
+export * from './mergeNoteBodies';
+export * from './types';

@@ -1,0 +1,1 @@
+export { FormerSongNotesScreen as default } from '@/features/notes';

@@ -1,0 +1,3 @@
+export { FormerSongNotesScreen } from './components/FormerSongNotesScreen';
+export { NotesDrawer } from './components/NotesDrawer';
+export { appendToPrivateNote, savePrivateNoteMutation } from './services/privateNotes';
