@@ -13,9 +13,11 @@ import {
 } from 'firebase/firestore';
 
 import { PROJECT_ID } from '../../dev/emulatorProject';
-import type { Caller } from './backend';
+import type { Caller, SharedProject, TestUser } from './backend';
 
 export * from './backend';
+
+export const ROLES = ['owner', 'cowriter', 'stranger', 'signedOut'] as const;
 
 let environment: RulesTestEnvironment;
 const contextByUid = new Map<string | undefined, RulesTestContext>();
@@ -36,6 +38,13 @@ function getContext(user: Caller | null): RulesTestContext {
       : environment.unauthenticatedContext());
   contextByUid.set(user?.id, context);
   return context;
+}
+
+export function getUserByRole(
+  shared: SharedProject,
+  role: (typeof ROLES)[number]
+): TestUser | null {
+  return role === 'signedOut' ? null : shared[role];
 }
 
 /** Returns a client SDK reference, subject to the rules. A `user` of `null` is signed out. */

@@ -6,7 +6,7 @@ const NODE_BUILD_PATTERN =
   /^(firebase\/|@firebase\/(?!auth$)|lucide-react-native|jose$|uuid$)/;
 
 module.exports = (request, options) => {
-  if (NODE_BUILD_PATTERN.test(request) && request !== 'firebase/auth') {
+  if (NODE_BUILD_PATTERN.test(request)) {
     return options.defaultResolver(request, {
       ...options,
       conditions: ['node', 'require', 'default'],

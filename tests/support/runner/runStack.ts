@@ -20,7 +20,6 @@ async function startLivePreview(
     // Like the static export, the bundle then has no error overlay and no hot reloading.
     args: ['--no-dev', '--localhost', '--max-workers=2'],
     logDirectory,
-    environment: { EXPO_UNSTABLE_HEADLESS: '1' },
   });
   return `http://localhost:${port}`;
 }
