@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './links';
+export * from './moodItems';
+export * from './types';

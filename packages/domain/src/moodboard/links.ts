@@ -1,0 +1,26 @@
+const MAX_LINK_LENGTH = 2_000;
+
+/** A colon before a digit starts a port, as in `example.com:8080`. */
+const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(?!\d)/i;
+
+/**
+ * React Native's `URL` does not validate, so a pattern does. The host excludes `@` and `\`,
+ * which would make a browser open another host than the one shown.
+ */
+const LINK_PATTERN =
+  /^(https?):\/\/((?:[^\s./\\?#@:%<>]+\.)+[^\s./\\?#@:%<>]{2,})((?::\d{1,5})?(?:[/?#]\S*)?)$/i;
+
+/** Returns an `http` or `https` URL, adding `https://` when needed, or `null` for invalid input. */
+export function normalizeLinkUrl(text: string): string | null {
+  const trimmedText = text.trim();
+  const candidate = SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`;
+  const [, scheme, host, remainder] = LINK_PATTERN.exec(candidate) ?? [];
+  return scheme && host && candidate.length <= MAX_LINK_LENGTH
+    ? `${scheme.toLowerCase()}://${host.toLowerCase()}${remainder}`
+    : null;
+}
+
+/** `url` is a result of `normalizeLinkUrl`. */
+export function getLinkHost(url: string): string {
+  return (LINK_PATTERN.exec(url)?.[2] ?? url).replace(/^www\./, '');
+}
