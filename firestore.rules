@@ -129,6 +129,29 @@ service cloud.firestore {
         allow create, update: if canWriteAs(uid) && isValidNote(request.resource.data);
       }
 
+      // The server reads none of these fields: it checks type and size when it signs an upload.
+      match /mediaAssets/{assetId} {
+        function isValidAsset(asset) {
+          return hasExactFields(asset, [
+              'id', 'ownerId', 'projectId', 'name', 'mime', 'byteCount', 'origin',
+              'durationSeconds', 'waveform', 'aspectRatio', 'uploadState', 'createdAt'
+            ])
+            && asset.id == assetId && asset.ownerId == uid && asset.projectId == null
+            && isText(asset.name, 100)
+            && asset.mime.matches('audio/[a-z0-9]{1,8}')
+            && asset.byteCount is int && asset.byteCount > 0 && asset.byteCount <= 100 * 1024 * 1024
+            && asset.origin in ['recorded', 'imported']
+            && asset.durationSeconds is number
+            && (asset.waveform == null || (asset.waveform is list && asset.waveform.size() <= 96))
+            && asset.aspectRatio == null
+            && asset.uploadState in ['local', 'done']
+            && asset.createdAt is int;
+        }
+
+        allow create, update: if canWriteAs(uid) && isValidAsset(request.resource.data);
+        allow delete: if canWriteAs(uid);
+      }
+
       match /catalogEntries/{projectId} {
         allow create, update: if canWriteAs(uid)
           && hasExactFields(request.resource.data, ['id', 'folderId'])

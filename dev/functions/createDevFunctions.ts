@@ -1,6 +1,12 @@
-import { createFunctions } from '../../functions/src/createFunctions';
+import {
+  createFunctions,
+  type FunctionDependencies,
+} from '../../functions/src/createFunctions';
+import { createDevObjectStorage } from './createDevObjectStorage';
 
 /** The production functions with the development implementations of their dependencies. */
-export function createDevFunctions(): Record<string, unknown> {
-  return createFunctions();
+export function createDevFunctions(
+  overrides: Partial<FunctionDependencies> = {}
+): Record<string, unknown> {
+  return createFunctions({ objectStorage: createDevObjectStorage(), ...overrides });
 }

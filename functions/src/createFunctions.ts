@@ -1,15 +1,25 @@
 import { createAccountFunctions } from './account';
 import { createInvitationFunctions } from './invitations';
+import { createMediaFunctions, type ObjectStorage } from './media';
 import { createMemberFunctions } from './members';
+import { createMoodBoardFunctions } from './moodboard';
 import { createProfileFunctions } from './profile';
 import { createProjectFunctions } from './project';
 
+export interface FunctionDependencies {
+  objectStorage: ObjectStorage;
+}
+
 /** Returns every Cloud Function by its deployed name. */
-export function createFunctions(): Record<string, unknown> {
+export function createFunctions({
+  objectStorage,
+}: FunctionDependencies): Record<string, unknown> {
   return {
     ...createProfileFunctions(),
-    ...createAccountFunctions(),
-    ...createProjectFunctions(),
+    ...createAccountFunctions(objectStorage),
+    ...createProjectFunctions(objectStorage),
+    ...createMediaFunctions(objectStorage),
+    ...createMoodBoardFunctions(objectStorage),
     ...createMemberFunctions(),
     ...createInvitationFunctions(),
   };

@@ -1,8 +1,24 @@
 import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineSecret, defineString } from 'firebase-functions/params';
 
 import { createFunctions } from './createFunctions';
+import { createS3ObjectStorage } from './media';
+
+const storageBucketUrl = defineString('STORAGE_BUCKET_URL');
+const storageRegion = defineString('STORAGE_REGION', { default: 'us-east-1' });
+const storageAccessKeyId = defineString('STORAGE_ACCESS_KEY_ID');
+const storageSecretAccessKey = defineSecret('STORAGE_SECRET_ACCESS_KEY');
 
 initializeApp();
+setGlobalOptions({ secrets: [storageSecretAccessKey] });
 
 // Firebase deploys each key of the module's exports as a function of that name.
-module.exports = createFunctions();
+module.exports = createFunctions({
+  objectStorage: createS3ObjectStorage(() => ({
+    bucketUrl: storageBucketUrl.value(),
+    region: storageRegion.value(),
+    accessKeyId: storageAccessKeyId.value(),
+    secretAccessKey: storageSecretAccessKey.value(),
+  })),
+});

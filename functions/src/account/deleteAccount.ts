@@ -10,6 +10,7 @@ import {
   type CallerAuth,
 } from '../core';
 import { deleteUserInvitations } from '../invitations';
+import { removeUserObjects, type ObjectStorage } from '../media';
 import { hasAuthUser } from '../profile';
 import { withdrawFromProjects } from './withdrawFromProjects';
 
@@ -41,7 +42,10 @@ function deleteProfile(uid: string): Promise<void> {
  * without one, so no new data arrives meanwhile. The Auth user goes last, so that the user
  * can still sign in and repeat a request that failed midway.
  */
-export async function deleteAccount(auth: CallerAuth): Promise<void> {
+export async function deleteAccount(
+  objectStorage: ObjectStorage,
+  auth: CallerAuth
+): Promise<void> {
   const { uid } = auth;
   if (!(await hasAuthUser(uid))) {
     return;
@@ -50,7 +54,8 @@ export async function deleteAccount(auth: CallerAuth): Promise<void> {
 
   await deleteProfile(uid);
   await deleteUserInvitations(uid);
-  await withdrawFromProjects(uid);
+  await withdrawFromProjects(objectStorage, uid);
+  await removeUserObjects(objectStorage, uid);
   await getFirestore().recursiveDelete(getFirestore().doc(`users/${uid}`));
   await getAuth().deleteUser(uid);
 }

@@ -6,6 +6,7 @@ import {
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 
 import { getDocumentRef, readDocument, runTransaction } from '../core';
+import type { ObjectStorage } from '../media';
 import { removeMember, transferOwnership } from '../members';
 import { listCreditingProjects } from '../profile';
 import { purgeProject } from '../project';
@@ -53,9 +54,14 @@ function removeParticipant(projectId: string, uid: string): Promise<void> {
 }
 
 /** Covers the projects that `uid` left earlier and other users' duplicates too. */
-export async function withdrawFromProjects(uid: string): Promise<void> {
+export async function withdrawFromProjects(
+  objectStorage: ObjectStorage,
+  uid: string
+): Promise<void> {
   for (const { id } of await listCreditingProjects(uid)) {
     const succession = await releaseOwnership(id, uid);
-    await (succession?.kind === 'purge' ? purgeProject(id) : removeParticipant(id, uid));
+    await (succession?.kind === 'purge'
+      ? purgeProject(objectStorage, id)
+      : removeParticipant(id, uid));
   }
 }

@@ -19,6 +19,7 @@ import {
   readDocuments,
   runTransaction,
 } from '../core';
+import { copyProjectObjects, type ObjectStorage } from '../media';
 import { readCreatedProject, writeNewProject } from './projectCreation';
 
 /** A read-only transaction gives one consistent state and takes no lock from the writers. */
@@ -53,10 +54,23 @@ function createDocuments<Document extends StoredDocument>(
 }
 
 export async function duplicateProject(
+  objectStorage: ObjectStorage,
   { projectId, duplicateId, title }: RequestOf<typeof duplicateProjectCallable>,
   caller: Profile
 ): Promise<Project> {
   const source = await readActiveProject(projectId, caller.id);
+  // Checked before any object is copied, because `duplicateId` may name another user's project.
+  const earlierDuplicate = await runTransaction((transaction) =>
+    readCreatedProject(duplicateId, caller.id, transaction)
+  );
+  if (earlierDuplicate) {
+    return earlierDuplicate;
+  }
+
+  const moodItems = await readDocuments(
+    getCollectionRef(COLLECTIONS.moodItems(projectId))
+  );
+  const mediaAssets = await copyProjectObjects(objectStorage, projectId, duplicateId);
   const { sections, lines } = await readVisibleLyrics(projectId);
   const duplicate: Project = {
     ...buildProject({
@@ -68,6 +82,7 @@ export async function duplicateProject(
     musicalKey: source.musicalKey,
     bpm: source.bpm,
     genre: source.genre,
+    mainAudioId: source.mainAudioId,
     participants: source.participants,
     participantIds: source.participantIds,
   };
@@ -80,6 +95,8 @@ export async function duplicateProject(
     writeNewProject(transaction, duplicate);
     createDocuments(transaction, COLLECTIONS.sections(duplicateId), sections);
     createDocuments(transaction, COLLECTIONS.lines(duplicateId), lines);
+    createDocuments(transaction, COLLECTIONS.moodItems(duplicateId), moodItems);
+    createDocuments(transaction, COLLECTIONS.sharedMediaAssets(duplicateId), mediaAssets);
     return duplicate;
   });
 }

@@ -3,16 +3,21 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getCollectionRef, getDocumentRef, readDocument, readDocuments } from '../core';
 import { deleteProjectInvitations } from '../invitations';
+import { removeProjectObjects, type ObjectStorage } from '../media';
 
 /**
  * Removes a project for good. The project document goes last, so a run that fails midway
  * is found and completed by the next one.
  */
-export async function purgeProject(projectId: string): Promise<void> {
+export async function purgeProject(
+  objectStorage: ObjectStorage,
+  projectId: string
+): Promise<void> {
   const projectRef = getDocumentRef(COLLECTIONS.projects, projectId);
   const project = await readDocument(projectRef);
 
   await deleteProjectInvitations(projectId);
+  await removeProjectObjects(objectStorage, projectId);
   for (const subcollection of await projectRef.listCollections()) {
     await getFirestore().recursiveDelete(subcollection);
   }
@@ -25,14 +30,17 @@ export async function purgeProject(projectId: string): Promise<void> {
 }
 
 /** One project's failure does not stop the others; the failures are thrown at the end. */
-export async function purgeExpiredProjects(now: number): Promise<void> {
+export async function purgeExpiredProjects(
+  objectStorage: ObjectStorage,
+  now: number
+): Promise<void> {
   const expiredProjects = await readDocuments(
     getCollectionRef(COLLECTIONS.projects).where('deletedAt', '<=', getPurgeCutoff(now))
   );
   const errors: Error[] = [];
   for (const { id } of expiredProjects) {
     try {
-      await purgeProject(id);
+      await purgeProject(objectStorage, id);
     } catch (cause) {
       errors.push(new Error(`purge of project ${id} failed`, { cause }));
     }

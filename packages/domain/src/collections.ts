@@ -2,7 +2,9 @@ import type { CatalogEntry, Folder } from './catalog';
 import type { RateLimitUsage } from './core';
 import type { BlockedProfile, Invitation, InviteLink } from './invitations';
 import type { Line, Section } from './lyrics';
+import type { MediaAsset } from './media';
 import type { Member } from './members';
+import type { MoodItem } from './moodboard';
 import type { Presence } from './presence';
 import type { PrivateNote } from './notes';
 import type { HandleReservation, Profile } from './profile';
@@ -49,10 +51,13 @@ export const COLLECTIONS = {
   presence: defineProjectCollection<Presence>('presence'),
   sections: defineProjectCollection<Section>('sections'),
   lines: defineProjectCollection<Line>('lines'),
+  moodItems: defineProjectCollection<MoodItem>('moodItems'),
+  sharedMediaAssets: defineProjectCollection<MediaAsset>('mediaAssets'),
 
   folders: defineUserCollection<Folder>('folders'),
   catalogEntries: defineUserCollection<CatalogEntry>('catalogEntries'),
   blockedProfiles: defineUserCollection<BlockedProfile>('blockedProfiles'),
   privateNotes: defineUserCollection<PrivateNote>('privateNotes'),
+  privateMediaAssets: defineUserCollection<MediaAsset>('mediaAssets'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

@@ -30,6 +30,10 @@ export const STATUS_CODE_BY_ERROR_REASON = {
   inviteLinkNotFound: 'not-found',
   inviteLinkExpired: 'failed-precondition',
   inviteLinkUsed: 'failed-precondition',
+
+  notAddedByCaller: 'permission-denied',
+  mediaRemoved: 'not-found',
+  uploadIncomplete: 'failed-precondition',
 } as const;
 
 export type ErrorReason = keyof typeof STATUS_CODE_BY_ERROR_REASON;
