@@ -1,9 +1,9 @@
-import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
-import { useIsRestoring, type Query } from '@tanstack/react-query';
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { monitorConnection } from './monitorConnection';
+import { createPersistOptions, persistQueriesOnBackground } from './queryPersistence';
 import { SessionContext } from './SessionContext';
 import type { Session } from './types';
 
@@ -12,16 +12,15 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-/** A failed refetch keeps its data. A query with `gcTime: 0` lives only while on screen. */
-function isPersistedQuery({ state, options }: Query): boolean {
-  return state.data !== undefined && options.gcTime !== 0;
-}
-
 /** Starts the queue only after the restore, because acknowledgements write to the cache. */
 function RestoredSession({ session, children }: SessionProviderProps): ReactNode {
   const isRestoring = useIsRestoring();
   useEffect(
     () => (isRestoring ? undefined : monitorConnection(session)),
+    [isRestoring, session]
+  );
+  useEffect(
+    () => (isRestoring ? undefined : persistQueriesOnBackground(session)),
     [isRestoring, session]
   );
   return isRestoring ? null : <SessionContext value={session}>{children}</SessionContext>;
@@ -32,20 +31,7 @@ export function SessionProvider({
   session,
   children,
 }: SessionProviderProps): ReactElement {
-  const persistOptions = useMemo(
-    () => ({
-      maxAge: Infinity,
-      dehydrateOptions: {
-        shouldDehydrateMutation: () => false,
-        shouldDehydrateQuery: isPersistedQuery,
-      },
-      persister: createSyncStoragePersister({
-        key: 'queryCache',
-        storage: session.storage.stringStorage,
-      }),
-    }),
-    [session]
-  );
+  const persistOptions = useMemo(() => createPersistOptions(session), [session]);
   return (
     <PersistQueryClientProvider
       key={session.uid}
