@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,7 +20,7 @@ import { SettingsSection } from './SettingsSection';
 import { SignOutSheet } from './SignOutSheet';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'notes']);
   const profile = useOwnProfile();
   const user = useSignedInUser();
   const paddingBottom = useTabBarInset();
@@ -47,6 +48,11 @@ export function ProfileScreen(): ReactElement {
             title={t('visibility')}
             value={t(profile.searchable ? 'visibilityOn' : 'visibilityOff')}
             onPress={() => router.push('/settings/profile')}
+          />
+          <ListRow
+            icon={Lock}
+            title={t('formerSongs.title', { ns: 'notes' })}
+            onPress={() => router.push('/settings/notes')}
           />
         </SettingsSection>
 

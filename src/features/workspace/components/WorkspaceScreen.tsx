@@ -1,8 +1,10 @@
 import type { Project } from '@couplet/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LoadableView, Screen, ScreenHeader } from '@/components/ui';
+import { NotesDrawer } from '@/features/notes';
 import { useProject } from '@/features/project';
 import { getLoadedData } from '@/lib/queries';
 
@@ -12,11 +14,22 @@ import { WorkspaceSkeleton } from './WorkspaceSkeleton';
 import { WorkspaceTabs } from './WorkspaceTabs';
 
 function Workspace({ project }: { project: Project }): ReactElement {
+  const [isNotesOpen, setIsNotesOpen] = useState(false);
+
+  const toggleNotes = (): void => {
+    // The focused input is about to be covered or unmounted.
+    Keyboard.dismiss();
+    setIsNotesOpen(!isNotesOpen);
+  };
+
   return (
-    <Screen>
-      <WorkspaceHeader project={project} />
-      <WorkspaceTabs project={project} />
-    </Screen>
+    <View style={styles.workspace}>
+      <Screen aria-hidden={isNotesOpen}>
+        <WorkspaceHeader project={project} onOpenNotes={toggleNotes} />
+        <WorkspaceTabs project={project} />
+      </Screen>
+      <NotesDrawer project={project} isOpen={isNotesOpen} onClose={toggleNotes} />
+    </View>
   );
 }
 
@@ -43,3 +56,7 @@ export function WorkspaceScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1, overflow: 'hidden' },
+});
