@@ -13,6 +13,7 @@ export interface Section {
   id: string;
   kind: SectionKind;
   position: string;
+  /** Rises with every write. No edit checks it, because a section holds no text. */
   rev: number;
   deletedAt: number | null;
 }
@@ -24,10 +25,26 @@ export interface Line {
   text: string;
   authorId: string;
   lastEditorId: string;
+  /** Everyone who changed the text, the author too. Empty until the line first holds text. */
   contributorIds: string[];
+  /** Rises when the text changes and when the line is deleted or restored, not on a move. */
   rev: number;
+  /** Rises with every write, so it orders two copies with the same `rev`. */
   updatedAt: number;
   deletedAt: number | null;
+  /** Set on a deleted line whose text went into another line. */
+  mergedIntoLineId?: string;
+}
+
+/** An earlier wording of a line. */
+export interface LineRevision {
+  id: string;
+  lineId: string;
+  text: string;
+  editorId: string;
+  /** `conflict`: the local copy that its writer did not pick. */
+  origin: 'replaced' | 'conflict';
+  createdAt: number;
 }
 
 /** A visible line with its credit. */
