@@ -1,23 +1,15 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { RefusalReason, RequestFailure } from '@/lib/firebase';
 import type { JsonStorage } from '@/lib/storage';
 
-import type { Mutation, MutationDefinition, RefusedMutation } from './mutations';
+import type { Mutation, MutationDefinition, MutationQueueState } from './mutations';
+import { MutationStore } from './MutationStore';
 
-const PENDING_KEY_PREFIX = 'mutations/pending/';
-const REFUSED_KEY_PREFIX = 'mutations/refused/';
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 10_000;
 /** Refusals that a later attempt of the same request can pass. */
 const TRANSIENT_REASONS: RefusalReason[] = ['unauthenticated', 'rateLimited'];
-
-export interface MutationQueueState {
-  pendingMutations: Mutation[];
-  refusedMutations: RefusedMutation[];
-  /** Whether the latest attempt got no answer from the backend. */
-  isBackendUnreachable: boolean;
-}
 
 interface MutationQueueOptions<Context> {
   storage: JsonStorage;
@@ -26,9 +18,10 @@ interface MutationQueueOptions<Context> {
   classifyError: (error: unknown) => RequestFailure;
 }
 
+type Timer = ReturnType<typeof setTimeout>;
+
 type Attempt =
-  | { status: 'sending'; sequence: number }
-  | { status: 'waiting'; timer: ReturnType<typeof setTimeout> };
+  { status: 'sending'; sequence: number } | { status: 'waiting'; timer: Timer };
 
 interface FlushWaiter {
   orderingKey: string;
@@ -36,42 +29,20 @@ interface FlushWaiter {
   reject: (error: unknown) => void;
 }
 
-function readMutations<Stored extends Mutation>(
-  storage: JsonStorage,
-  prefix: string
-): Stored[] {
-  return storage
-    .listKeys(prefix)
-    .flatMap((key) => storage.read<Stored>(key) ?? [])
-    .sort((first, second) => first.sequence - second.sequence);
-}
-
 /** Persists each write, then sends it until the server accepts or refuses it. Starts paused. */
 export class MutationQueue<Context> {
   readonly store: StoreApi<MutationQueueState>;
   private readonly options: MutationQueueOptions<Context>;
+  private readonly mutations: MutationStore;
   private readonly attemptByOrderingKey = new Map<string, Attempt>();
+  private readonly delayTimerBySequence = new Map<number, Timer>();
   private readonly flushWaiters = new Set<FlushWaiter>();
-  private nextSequence: number;
   private isPaused = true;
 
   constructor(options: MutationQueueOptions<Context>) {
     this.options = options;
-    const pendingMutations = readMutations(options.storage, PENDING_KEY_PREFIX);
-    const refusedMutations = readMutations<RefusedMutation>(
-      options.storage,
-      REFUSED_KEY_PREFIX
-    );
-    this.nextSequence =
-      Math.max(
-        pendingMutations.at(-1)?.sequence ?? 0,
-        refusedMutations.at(-1)?.sequence ?? 0
-      ) + 1;
-    this.store = createStore<MutationQueueState>(() => ({
-      pendingMutations,
-      refusedMutations,
-      isBackendUnreachable: false,
-    }));
+    this.mutations = new MutationStore(options.storage);
+    this.store = this.mutations.store;
   }
 
   enqueue<Payload>(
@@ -88,10 +59,54 @@ export class MutationQueue<Context> {
         : null;
 
     if (lastMutation && coalescedPayload) {
-      this.writePending({ ...lastMutation, payload: coalescedPayload });
+      this.mutations.writePending({ ...lastMutation, payload: coalescedPayload });
     } else {
-      this.writePending({ sequence: this.nextSequence++, type, orderingKey, payload });
+      this.mutations.writePending({
+        sequence: this.mutations.allocateSequence(),
+        type,
+        orderingKey,
+        payload,
+      });
     }
+    this.sendNext(orderingKey);
+  }
+
+  /**
+   * Keeps one pending mutation for each type and ordering key, whose `send` reads its data
+   * from elsewhere. A new one waits `delayMs`; a later upsert does not extend that wait.
+   */
+  upsert<Payload>(
+    definition: MutationDefinition<Context, Payload>,
+    payload: Payload,
+    delayMs: number
+  ): void {
+    const { type } = this.getDefinition(definition.type);
+    const orderingKey = definition.getOrderingKey(payload);
+    const existing = this.listPending(orderingKey).find((other) => other.type === type);
+    if (existing && !this.isSending(existing)) {
+      this.mutations.writePending({ ...existing, payload });
+      return;
+    }
+
+    const sequence = this.mutations.allocateSequence();
+    this.mutations.writePending({ sequence, type, orderingKey, payload });
+    if (existing) {
+      this.mutations.removePending(existing.sequence);
+    }
+    if (delayMs > 0 && !this.isPaused) {
+      const timer = setTimeout(() => {
+        this.delayTimerBySequence.delete(sequence);
+        this.sendNext(orderingKey);
+      }, delayMs);
+      this.delayTimerBySequence.set(sequence, timer);
+    } else {
+      this.sendNext(orderingKey);
+    }
+  }
+
+  /** Ends the waits of `upsert`. A retry keeps its backoff. */
+  sendNow(orderingKey: string): void {
+    this.listPending(orderingKey).forEach(({ sequence }) => this.cancelDelay(sequence));
     this.sendNext(orderingKey);
   }
 
@@ -100,7 +115,7 @@ export class MutationQueue<Context> {
     return new Promise((resolve, reject) => {
       this.flushWaiters.add({ orderingKey, resolve, reject });
       this.cancelRetry(orderingKey);
-      this.sendNext(orderingKey);
+      this.sendNow(orderingKey);
     });
   }
 
@@ -109,25 +124,23 @@ export class MutationQueue<Context> {
     this.isPaused = false;
     for (const { orderingKey } of this.store.getState().pendingMutations) {
       this.cancelRetry(orderingKey);
-      this.sendNext(orderingKey);
+      this.sendNow(orderingKey);
     }
   }
 
   /** Starts no further request. Pending mutations stay in storage. */
   pause(): void {
     this.isPaused = true;
+    for (const sequence of this.delayTimerBySequence.keys()) {
+      this.cancelDelay(sequence);
+    }
     for (const orderingKey of this.attemptByOrderingKey.keys()) {
       this.cancelRetry(orderingKey);
     }
   }
 
   dismissRefused(sequence: number): void {
-    this.options.storage.remove(REFUSED_KEY_PREFIX + sequence);
-    this.store.setState(({ refusedMutations }) => ({
-      refusedMutations: refusedMutations.filter(
-        (mutation) => mutation.sequence !== sequence
-      ),
-    }));
+    this.mutations.removeRefused(sequence);
   }
 
   getDefinition(type: string): MutationDefinition<Context> {
@@ -159,7 +172,10 @@ export class MutationQueue<Context> {
         `queue is paused with mutations pending for ${orderingKey}`
       );
       this.takeFlushWaiters(orderingKey).forEach((waiter) => waiter.reject(error));
-    } else if (!this.attemptByOrderingKey.has(orderingKey)) {
+    } else if (
+      !this.attemptByOrderingKey.has(orderingKey) &&
+      !this.delayTimerBySequence.has(mutation.sequence)
+    ) {
       void this.send(mutation, failureCount);
     }
   }
@@ -179,7 +195,8 @@ export class MutationQueue<Context> {
       }
       this.recordRefusal(mutation, failure.reason);
     }
-    this.removePending(sequence);
+    this.mutations.removePending(sequence);
+    this.store.setState({ isBackendUnreachable: false });
     this.attemptByOrderingKey.delete(orderingKey);
     this.sendNext(orderingKey);
   }
@@ -208,37 +225,18 @@ export class MutationQueue<Context> {
     }
   }
 
+  private cancelDelay(sequence: number): void {
+    clearTimeout(this.delayTimerBySequence.get(sequence));
+    this.delayTimerBySequence.delete(sequence);
+  }
+
   private recordRefusal(mutation: Mutation, reason: RefusalReason): void {
     const definition = this.getDefinition(mutation.type);
     if (definition.handleRefusal) {
       definition.handleRefusal(this.options.getContext(), mutation.payload, reason);
-      return;
+    } else {
+      this.mutations.writeRefused({ ...mutation, reason });
     }
-    const refusedMutation: RefusedMutation = { ...mutation, reason };
-    this.options.storage.write(REFUSED_KEY_PREFIX + mutation.sequence, refusedMutation);
-    this.store.setState(({ refusedMutations }) => ({
-      refusedMutations: [...refusedMutations, refusedMutation],
-    }));
-  }
-
-  private writePending(mutation: Mutation): void {
-    this.options.storage.write(PENDING_KEY_PREFIX + mutation.sequence, mutation);
-    this.store.setState(({ pendingMutations }) => ({
-      pendingMutations: [
-        ...pendingMutations.filter(({ sequence }) => sequence !== mutation.sequence),
-        mutation,
-      ],
-    }));
-  }
-
-  private removePending(sequence: number): void {
-    this.options.storage.remove(PENDING_KEY_PREFIX + sequence);
-    this.store.setState(({ pendingMutations }) => ({
-      pendingMutations: pendingMutations.filter(
-        (mutation) => mutation.sequence !== sequence
-      ),
-      isBackendUnreachable: false,
-    }));
   }
 
   private takeFlushWaiters(orderingKey: string): FlushWaiter[] {

@@ -13,6 +13,13 @@ export interface RefusedMutation extends Mutation {
   reason: RefusalReason;
 }
 
+export interface MutationQueueState {
+  pendingMutations: Mutation[];
+  refusedMutations: RefusedMutation[];
+  /** Whether the latest attempt got no answer from the backend. */
+  isBackendUnreachable: boolean;
+}
+
 /** Declared with method syntax, so that one list can hold definitions of any payload type. */
 export interface MutationDefinition<Context, Payload = unknown> {
   /** Stored with each mutation: renaming it needs a storage migration. */

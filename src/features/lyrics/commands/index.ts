@@ -1,0 +1,6 @@
+export * from './lineCommands';
+export * from './resolveConflict';
+export * from './sectionCommands';
+export { getOutline } from './structure';
+export * from './textCommands';
+export * from './undoCommands';

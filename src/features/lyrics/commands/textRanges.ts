@@ -1,0 +1,63 @@
+import { LIMITS } from '@couplet/domain';
+
+export const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+
+/** A change of one line: `inserted` replaces whatever stood between `head` and `tail`. */
+export interface TextReplacement {
+  head: string;
+  inserted: string;
+  tail: string;
+}
+
+export function countCommonPrefix(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) {
+    length += 1;
+  }
+  return length;
+}
+
+export function countCommonSuffix(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first.at(-1 - length) === second.at(-1 - length)) {
+    length += 1;
+  }
+  return length;
+}
+
+/** `caretOffset` is the end of the inserted text, which repeated characters leave ambiguous. */
+export function findReplacement(
+  previousText: string,
+  text: string,
+  caretOffset = 0
+): TextReplacement {
+  const tailLength = Math.min(
+    countCommonSuffix(previousText, text),
+    Math.max(text.length - caretOffset, 0)
+  );
+  const tailStart = text.length - tailLength;
+  const headLength = countCommonPrefix(
+    previousText.slice(0, previousText.length - tailLength),
+    text.slice(0, tailStart)
+  );
+  return {
+    head: text.slice(0, headLength),
+    inserted: text.slice(headLength, tailStart),
+    tail: text.slice(tailStart),
+  };
+}
+
+/** Breaks at the last space that fits. A longer word breaks between two code points. */
+export function wrapLine(text: string): string[] {
+  const lines: string[] = [];
+  let rest = text;
+  while (rest.length > LIMITS.lineLength) {
+    const spaceIndex = rest.slice(0, LIMITS.lineLength + 1).search(/\s\S*$/);
+    const splitsSurrogatePair = (rest.codePointAt(LIMITS.lineLength - 1) ?? 0) > 0xffff;
+    const end =
+      spaceIndex > 0 ? spaceIndex : LIMITS.lineLength - Number(splitsSurrogatePair);
+    lines.push(rest.slice(0, end));
+    rest = rest.slice(spaceIndex > 0 ? end + 1 : end);
+  }
+  return [...lines, rest];
+}
