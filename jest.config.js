@@ -9,7 +9,7 @@ const ROOTS = ['dev', 'functions', 'packages', 'src', 'tests'].map(
 );
 
 /** Prefixes of the packages that are published as ES modules, JSX or Flow. */
-const ESM_PACKAGES = ['syllable', 'normalize-strings', 'fractional-indexing-jittered'];
+const ESM_PACKAGES = ['syllable', 'normalize-strings', 'fractional-indexing'];
 const NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

@@ -1,6 +1,7 @@
 import { createAccountFunctions } from './account';
 import { createInvitationFunctions } from './invitations';
 import { createMediaFunctions, type ObjectStorage } from './media';
+import { createLyricsFunctions } from './lyrics';
 import { createMemberFunctions } from './members';
 import { createMoodBoardFunctions } from './moodboard';
 import { createProfileFunctions } from './profile';
@@ -20,6 +21,7 @@ export function createFunctions({
     ...createProjectFunctions(objectStorage),
     ...createMediaFunctions(objectStorage),
     ...createMoodBoardFunctions(objectStorage),
+    ...createLyricsFunctions(),
     ...createMemberFunctions(),
     ...createInvitationFunctions(),
   };

@@ -1,7 +1,7 @@
 import type { CatalogEntry, Folder } from './catalog';
 import type { RateLimitUsage } from './core';
 import type { BlockedProfile, Invitation, InviteLink } from './invitations';
-import type { Line, Section } from './lyrics';
+import type { Line, LineRevision, LyricReceipt, Section } from './lyrics';
 import type { MediaAsset } from './media';
 import type { Member } from './members';
 import type { MoodItem } from './moodboard';
@@ -51,6 +51,8 @@ export const COLLECTIONS = {
   presence: defineProjectCollection<Presence>('presence'),
   sections: defineProjectCollection<Section>('sections'),
   lines: defineProjectCollection<Line>('lines'),
+  lineRevisions: defineProjectCollection<LineRevision>('lineRevisions'),
+  lyricReceipts: defineProjectCollection<LyricReceipt>('lyricReceipts'),
   moodItems: defineProjectCollection<MoodItem>('moodItems'),
   sharedMediaAssets: defineProjectCollection<MediaAsset>('mediaAssets'),
 
