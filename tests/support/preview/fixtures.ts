@@ -8,6 +8,7 @@ import {
 import type { TestAccount } from '../backend';
 import { createAuthStorageItem } from './authStorage';
 import { connectToBackend } from './network';
+import { addSheetStyles } from './sheetStyles';
 
 /** A page that was loaded offline needs `local-network-access` to reach the emulators. */
 const BASE_PERMISSIONS = ['clipboard-read', 'clipboard-write', 'local-network-access'];
@@ -54,7 +55,11 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
-      await Promise.all([connectToBackend(page), emulateSafeArea(page)]);
+      await Promise.all([
+        connectToBackend(page),
+        emulateSafeArea(page),
+        addSheetStyles(page),
+      ]);
       await page.goto(path);
       return page;
     });
