@@ -1,7 +1,9 @@
 import {
   isActive,
   LIMITS,
+  LINE_BREAK,
   NO_BASE_REV,
+  wrapLine,
   type EditGroup,
   type Line,
   type LineRevision,

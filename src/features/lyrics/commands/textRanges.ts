@@ -1,7 +1,3 @@
-import { LIMITS } from '@couplet/domain';
-
-export const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
-
 /** A change of one line: `inserted` replaces whatever stood between `head` and `tail`. */
 export interface TextReplacement {
   head: string;
@@ -45,19 +41,4 @@ export function findReplacement(
     inserted: text.slice(headLength, tailStart),
     tail: text.slice(tailStart),
   };
-}
-
-/** Breaks at the last space that fits. A longer word breaks between two code points. */
-export function wrapLine(text: string): string[] {
-  const lines: string[] = [];
-  let rest = text;
-  while (rest.length > LIMITS.lineLength) {
-    const spaceIndex = rest.slice(0, LIMITS.lineLength + 1).search(/\s\S*$/);
-    const splitsSurrogatePair = (rest.codePointAt(LIMITS.lineLength - 1) ?? 0) > 0xffff;
-    const end =
-      spaceIndex > 0 ? spaceIndex : LIMITS.lineLength - Number(splitsSurrogatePair);
-    lines.push(rest.slice(0, end));
-    rest = rest.slice(spaceIndex > 0 ? end + 1 : end);
-  }
-  return [...lines, rest];
 }

@@ -1,5 +1,6 @@
 import { catalogEntryCollection, folderCollection } from '@/features/catalog';
 import { blockedProfilesCollection } from '@/features/invitations';
+import { lyricEditsMutation } from '@/features/lyrics';
 import {
   createProjectMutation,
   updateProjectDeletionMutation,
@@ -17,4 +18,5 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   catalogEntryCollection.mutation,
   blockedProfilesCollection.mutation,
   savePrivateNoteMutation,
+  lyricEditsMutation,
 ];
