@@ -22,12 +22,7 @@ import {
   placeLines,
   type LineDraft,
 } from './structure';
-import {
-  findReplacement,
-  LINE_BREAK,
-  wrapLine,
-  type TextReplacement,
-} from './textRanges';
+import { findReplacement, type TextReplacement } from './textRanges';
 
 export interface LineTextChange {
   lineId: string;
@@ -118,7 +113,11 @@ export function setLineText(lyrics: Lyrics, change: LineTextChange): CommandResu
     return commitTyping(lyrics, buildTextEdit(seenLine, text), seenLine.text);
   }
   const replacement = findReplacement(previousText, text, caretOffset);
-  return commitTextPlan(lyrics, planReplacement(lyrics, seenLine, replacement));
+  const plan = planReplacement(lyrics, seenLine, replacement);
+  // A space typed at the end of a full line has no word to wrap.
+  return plan.groups.length > 0
+    ? commitTextPlan(lyrics, plan)
+    : { status: 'limitExceeded', limit: 'lineLength' };
 }
 
 function planSections(
