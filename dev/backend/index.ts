@@ -3,5 +3,6 @@ import './adminApp';
 export * from './callAs';
 export * from './catalog';
 export * from './documents';
+export * from './lyrics';
 export * from './projects';
 export * from './users';

@@ -1,11 +1,12 @@
 import { seedCatalog } from './catalog';
 import { seedCollaboration } from './collaboration';
+import { seedLyrics } from './lyrics';
 import { createStudio, type Studio } from './studio';
 
 type SeedStep = (studio: Studio) => Promise<void>;
 
 /** One step per feature. They run in this order, so a step can use the data of earlier ones. */
-const SEED_STEPS: SeedStep[] = [seedCatalog, seedCollaboration];
+const SEED_STEPS: SeedStep[] = [seedLyrics, seedCatalog, seedCollaboration];
 
 async function seedEmulators(): Promise<void> {
   const studio = await createStudio();
