@@ -1,4 +1,4 @@
-const { omit } = require('es-toolkit');
+const { mapValues, omit } = require('es-toolkit');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 const nodePreset = require('jest-expo/node/jest-preset');
@@ -25,6 +25,14 @@ const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?functions/dist/'],
 };
 
+function replaceBabelJest(transform) {
+  return mapValues(transform, (transformer) =>
+    transformer[0] === 'babel-jest'
+      ? [`${SUPPORT_DIRECTORY}/babelTransformer.js`, transformer[1]]
+      : transformer
+  );
+}
+
 function defineNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
   return {
     ...SHARED_OPTIONS,
@@ -50,6 +58,9 @@ function defineNativeProject(displayName, preset, testMatch, setupFilesAfterEnv 
       `${SUPPORT_DIRECTORY}/setUpNativeModules.ts`,
       ...setupFilesAfterEnv,
     ],
+    transform: replaceBabelJest(preset.transform),
+    // Names the transform cache. The default is a hash of the checkout's path.
+    id: `couplet-${displayName}`,
     transformIgnorePatterns: [
       `/node_modules/(?!${[...NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
