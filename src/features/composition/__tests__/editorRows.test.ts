@@ -1,0 +1,53 @@
+import { assignRowKeys, listRowContents, type RowLayout } from '../services/editorRows';
+
+const UNFOCUSED = { activeRowId: null, activeRowKey: null };
+
+function listVerse(...lineIds: string[]) {
+  return listRowContents([{ id: 'verse', kind: 'verse', number: null, lineIds }]);
+}
+
+function createLayout(...lineIds: string[]) {
+  return assignRowKeys({ rows: [], generation: 0 }, listVerse(...lineIds), UNFOCUSED);
+}
+
+function getKey(layout: RowLayout, id: string) {
+  return layout.rows.find((row) => row.id === id)?.key ?? null;
+}
+
+test('gives an empty section a blank row', () => {
+  expect(listVerse()).toMatchObject([
+    { type: 'section' },
+    { type: 'line', lineId: null },
+  ]);
+});
+
+test('keeps every key when a co-writer inserts a line', () => {
+  const previous = createLayout('a', 'b');
+  const focus = { activeRowId: 'b', activeRowKey: getKey(previous, 'b') };
+
+  const layout = assignRowKeys(previous, listVerse('a', 'new', 'b'), focus);
+
+  expect(layout.rows.filter((row) => row.id !== 'new').map((row) => row.key)).toEqual(
+    previous.rows.map((row) => row.key)
+  );
+});
+
+test('hands the key of the focused input to the new line after a split', () => {
+  const previous = createLayout('a');
+  const focus = { activeRowId: 'new', activeRowKey: getKey(previous, 'a') };
+
+  const layout = assignRowKeys(previous, listVerse('a', 'new'), focus);
+
+  expect(getKey(layout, 'new')).toBe(focus.activeRowKey);
+  expect(getKey(layout, 'a')).not.toBe(focus.activeRowKey);
+});
+
+test('replaces the key of a row that the focused line moved past', () => {
+  const previous = createLayout('a', 'b');
+  const focus = { activeRowId: 'b', activeRowKey: getKey(previous, 'b') };
+
+  const layout = assignRowKeys(previous, listVerse('b', 'a'), focus);
+
+  expect(getKey(layout, 'b')).toBe(focus.activeRowKey);
+  expect(getKey(layout, 'a')).not.toBe(getKey(previous, 'a'));
+});

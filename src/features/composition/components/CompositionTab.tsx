@@ -1,0 +1,67 @@
+import type { Project } from '@couplet/domain';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { LoadableView } from '@/components/ui';
+import { useLyrics, useLyricsLoadState } from '@/features/lyrics';
+
+import { EditorContext } from '../hooks/EditorContext';
+import { usePresenceConnection } from '../hooks/usePresenceConnection';
+import { stopEditing } from '../services/editorCommands';
+import { createEditor } from '../stores/editor';
+import { ConflictReview } from './ConflictReview';
+import { EditorToolbar } from './EditorToolbar';
+import { LyricList } from './LyricList';
+import { LyricsSkeleton } from './LyricsSkeleton';
+import { PresenceBar } from './PresenceBar';
+
+/** It must reach the bottom edge of the screen, from which the toolbar rises with the keyboard. */
+export function CompositionTab({ project }: { project: Project }): ReactElement {
+  const { participants } = project;
+  const insets = useSafeAreaInsets();
+  const lyrics = useLyrics(project.id);
+  const loadState = useLyricsLoadState(lyrics);
+  const editor = useMemo(() => createEditor(lyrics), [lyrics]);
+  const context = useMemo(() => ({ editor, participants }), [editor, participants]);
+  const isEditing = useStore(editor.focus, (state) => state.activeRowId !== null);
+  const [toolbarHeight, setToolbarHeight] = useState(0);
+  const [openConflictId, setOpenConflictId] = useState<string | null>(null);
+  usePresenceConnection(editor, project);
+
+  const openConflict = useCallback(
+    (conflictId: string | null) => {
+      stopEditing(editor);
+      setOpenConflictId(conflictId);
+    },
+    [editor]
+  );
+
+  return (
+    <EditorContext value={context}>
+      <View style={styles.tab}>
+        <PresenceBar project={project} />
+        <View style={styles.tab}>
+          <LoadableView loadable={loadState} skeleton={<LyricsSkeleton />}>
+            {() => (
+              <LyricList toolbarHeight={toolbarHeight} onOpenConflict={openConflict} />
+            )}
+          </LoadableView>
+        </View>
+        <View style={!isEditing && { paddingBottom: insets.bottom }}>
+          <ConflictReview
+            isBannerHidden={isEditing}
+            openConflictId={openConflictId}
+            onOpenConflict={openConflict}
+          />
+        </View>
+        {isEditing && <EditorToolbar onHeightChange={setToolbarHeight} />}
+      </View>
+    </EditorContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+});

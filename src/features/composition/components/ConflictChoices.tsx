@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, copyText } from '@/components/ui';
+import type { ConflictChoice, LyricConflict } from '@/features/lyrics';
+import { getWriter, type Writer } from '@/features/project';
+import { useSession } from '@/lib/session';
+
+import { useEditorContext } from '../hooks/EditorContext';
+import { getWriterName } from '../services/conflictLabels';
+import { ConflictTake } from './ConflictTake';
+
+type Side = 'local' | 'remote';
+
+interface ConflictChoicesProps {
+  conflict: LyricConflict;
+  remoteWriter: Writer | null;
+  onResolve: (choice: ConflictChoice) => void;
+}
+
+export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
+  const { conflict, remoteWriter, onResolve } = props;
+  const { kind, localText, remoteText } = conflict;
+  const { t } = useTranslation('composition');
+  const { uid } = useSession();
+  const { participants } = useEditorContext();
+  const [selectedSide, setSelectedSide] = useState<Side>('local');
+
+  const localTake = {
+    writer: getWriter({ participants }, uid),
+    caption: t('conflict.yours'),
+    text: localText,
+  };
+  const remoteTake = {
+    writer: remoteWriter,
+    caption:
+      remoteWriter?.id === uid
+        ? t('conflict.otherDevice')
+        : t('conflict.theirs', { name: getWriterName(remoteWriter) }),
+    text: remoteText,
+  };
+  const getChoice = (side: Side): { isSelected: boolean; onSelect: () => void } => ({
+    isSelected: selectedSide === side,
+    onSelect: () => setSelectedSide(side),
+  });
+
+  if (kind === 'text') {
+    return (
+      <>
+        <ConflictTake {...localTake} otherText={remoteText} choice={getChoice('local')} />
+        <ConflictTake
+          {...remoteTake}
+          otherText={localText}
+          choice={getChoice('remote')}
+        />
+        <Button
+          label={t('conflict.useSelected')}
+          onPress={() => onResolve(selectedSide)}
+        />
+        <Button
+          variant="outline"
+          label={t('conflict.keepBoth')}
+          onPress={() => onResolve('both')}
+        />
+      </>
+    );
+  }
+
+  // The side that has words to lose is shown, and keeping them is the primary action.
+  const isDelete = kind === 'deleteAgainstChange';
+  const take = isDelete ? remoteTake : localTake;
+  const keepingSide = isDelete ? 'remote' : 'local';
+  const discardingSide = isDelete ? 'local' : 'remote';
+  return (
+    <>
+      <ConflictTake {...take} otherText={take.text} />
+      <Button
+        label={t(`conflict.${kind}.${keepingSide}`)}
+        onPress={() => onResolve(keepingSide)}
+      />
+      {kind === 'refused' && (
+        <Button
+          variant="secondary"
+          label={t('conflict.copy')}
+          onPress={() => void copyText(localText)}
+        />
+      )}
+      <Button
+        variant="outline"
+        label={t(`conflict.${kind}.${discardingSide}`)}
+        onPress={() => onResolve(discardingSide)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { IconButton, showToast } from '@/components/ui';
+import { COLORS, SPACING } from '@/constants/theme';
+import { redoEdit, undoEdit, useUndoState, type CommandResult } from '@/features/lyrics';
+
+import { useEditorContext } from '../hooks/EditorContext';
+import { followCommand, stopEditing } from '../services/editorCommands';
+import { LineActions } from './LineActions';
+
+interface EditorToolbarProps {
+  onHeightChange: (height: number) => void;
+}
+
+/** Mounted while a row has the caret. It rides on the keyboard. */
+export function EditorToolbar({ onHeightChange }: EditorToolbarProps): ReactElement {
+  const { t } = useTranslation('composition');
+  const { editor } = useEditorContext();
+  const insets = useSafeAreaInsets();
+  const { canUndo, canRedo } = useUndoState(editor.lyrics);
+  const lineId = useStore(editor.cursor, (cursor) => cursor?.lineId);
+  const [areLineActionsShown, setAreLineActionsShown] = useState(false);
+
+  // Android's back button hides the keyboard without a blur event.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      stopEditing(editor)
+    );
+    return () => subscription.remove();
+  }, [editor]);
+
+  function followHistoryStep(result: CommandResult): void {
+    if (result.status === 'unchanged') showToast({ message: t('toolbar.undoSkipped') });
+    followCommand(editor, result);
+  }
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.surface, { paddingBottom: insets.bottom }]}
+    >
+      <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+        <View style={styles.strip}>
+          {areLineActionsShown && lineId !== undefined && <LineActions lineId={lineId} />}
+        </View>
+        <View role="toolbar" aria-label={t('toolbar.label')} style={styles.buttons}>
+          <IconButton
+            icon={Undo}
+            variant="ghost"
+            tone="primary"
+            label={t('toolbar.undo')}
+            isDisabled={!canUndo}
+            onPress={() => followHistoryStep(undoEdit(editor.lyrics))}
+          />
+          <IconButton
+            icon={Redo}
+            variant="ghost"
+            tone="primary"
+            label={t('toolbar.redo')}
+            isDisabled={!canRedo}
+            onPress={() => followHistoryStep(redoEdit(editor.lyrics))}
+          />
+          <IconButton
+            icon={ListPlus}
+            variant="ghost"
+            tone={areLineActionsShown ? 'accent' : 'primary'}
+            label={t('toolbar.lineActions')}
+            aria-expanded={areLineActionsShown}
+            isDisabled={lineId === undefined}
+            onPress={() => setAreLineActionsShown(!areLineActionsShown)}
+          />
+          <IconButton
+            icon={KeyboardOff}
+            variant="ghost"
+            tone="primary"
+            label={t('toolbar.hideKeyboard')}
+            onPress={() => stopEditing(editor)}
+          />
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { backgroundColor: COLORS.sheet },
+  strip: { backgroundColor: COLORS.background },
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 2,
+  },
+});

@@ -1,0 +1,1 @@
+export { CompositionTab } from './components/CompositionTab';

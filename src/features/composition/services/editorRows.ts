@@ -1,0 +1,96 @@
+import type { OutlineSection } from '@/features/lyrics';
+import { getSectionLabel } from '@/features/project';
+
+import type { FocusState } from '../stores/editor';
+
+export interface SectionRowContent {
+  type: 'section';
+  id: string;
+  label: string;
+}
+
+/** Without a `lineId`, it is the blank input of an empty section or an empty song. */
+export interface LineRowContent {
+  type: 'line';
+  id: string;
+  sectionId: string | null;
+  lineId: string | null;
+  /** Starts at 1 in each section. */
+  lineNumber: number;
+  sectionLabel: string;
+}
+
+export type RowContent = SectionRowContent | LineRowContent;
+export type EditorRow = RowContent & { key: string };
+
+export interface RowLayout {
+  rows: EditorRow[];
+  /** Makes each new key unique. */
+  generation: number;
+}
+
+export function getBlankRowId(sectionId: string | null): string {
+  return `blank:${sectionId ?? 'song'}`;
+}
+
+function buildLineRow(
+  section: OutlineSection | null,
+  lineId: string | null,
+  index: number
+): LineRowContent {
+  return {
+    type: 'line',
+    id: lineId ?? getBlankRowId(section?.id ?? null),
+    sectionId: section?.id ?? null,
+    lineId,
+    lineNumber: index + 1,
+    sectionLabel: section ? getSectionLabel(section) : '',
+  };
+}
+
+export function listRowContents(outline: readonly OutlineSection[]): RowContent[] {
+  if (outline.length === 0) return [buildLineRow(null, null, 0)];
+  return outline.flatMap((section) => {
+    const { id, lineIds } = section;
+    const lineRows = (lineIds.length > 0 ? lineIds : [null]).map((lineId, index) =>
+      buildLineRow(section, lineId, index)
+    );
+    return [{ type: 'section', id, label: getSectionLabel(section) }, ...lineRows];
+  });
+}
+
+/**
+ * Assigns React keys so that the focused native input survives every edit. Its key goes to
+ * whichever line has the caret: after Return, the same input shows the new line, so focus
+ * never moves and no key can reach the wrong input. A row that moves to its other
+ * side gets a new key, because Fabric would otherwise detach the input to reorder them.
+ */
+export function assignRowKeys(
+  previousLayout: RowLayout,
+  contents: readonly RowContent[],
+  { activeRowId, activeRowKey }: Pick<FocusState, 'activeRowId' | 'activeRowKey'>
+): RowLayout {
+  const generation = previousLayout.generation + 1;
+  const previousRowById = new Map(
+    previousLayout.rows.map(({ id, key }, index) => [id, { key, index }])
+  );
+  const previousActiveIndex = previousLayout.rows.findIndex(
+    (row) => row.key === activeRowKey
+  );
+  const activeIndex =
+    activeRowKey === null ? -1 : contents.findIndex((row) => row.id === activeRowId);
+
+  const getKey = ({ id }: RowContent, index: number): string => {
+    const previousRow = previousRowById.get(id);
+    const newKey = `${id}:${generation}`;
+    if (activeRowKey === null || activeIndex === -1) return previousRow?.key ?? newKey;
+    if (index === activeIndex) return activeRowKey;
+    if (!previousRow || previousRow.key === activeRowKey) return newKey;
+    const hasCrossed = previousRow.index < previousActiveIndex !== index < activeIndex;
+    return hasCrossed ? newKey : previousRow.key;
+  };
+  return {
+    rows: contents.map((content, index) => ({ ...content, key: getKey(content, index) })),
+    generation,
+  };
+}
