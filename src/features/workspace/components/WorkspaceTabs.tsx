@@ -7,12 +7,16 @@ import { Screen as NativeScreen, ScreenContainer } from 'react-native-screens';
 
 import { SegmentedControl } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { CompositionTab } from '@/features/composition';
 import { SyncBanner } from '@/features/sync';
 
 import { DetailsTab } from './DetailsTab';
 
 /** `name` is the value of the route's `tab` parameter. The first tab is the default. */
-const TABS = [{ name: 'details', Content: DetailsTab }] as const;
+const TABS = [
+  { name: 'composition', Content: CompositionTab },
+  { name: 'details', Content: DetailsTab },
+] as const;
 
 /** react-native-screens' `activityState` values. */
 const DETACHED = 0;
