@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
@@ -78,7 +77,6 @@ export function SignInScreen(): ReactElement {
         {resetEmail !== null && (
           <Banner
             tone="success"
-            icon={MailCheck}
             message={t('resetPassword.sent', { email: resetEmail })}
           />
         )}
@@ -114,7 +112,7 @@ const styles = StyleSheet.create({
   },
   forgotPassword: {
     alignSelf: 'flex-end',
-    marginRight: -SPACING.md,
+    marginRight: -SPACING.sm,
     marginBottom: -SPACING.md,
   },
   footer: { flexGrow: 1, justifyContent: 'flex-end' },

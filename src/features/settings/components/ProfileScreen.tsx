@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -53,6 +54,11 @@ export function ProfileScreen(): ReactElement {
             icon={Lock}
             title={t('formerSongs.title', { ns: 'notes' })}
             onPress={() => router.push('/settings/notes')}
+          />
+          <ListRow
+            icon={Ban}
+            title={t('blockedPeople')}
+            onPress={() => router.push('/blocked')}
           />
         </SettingsSection>
 

@@ -1,0 +1,99 @@
+import { COLLECTIONS } from '@couplet/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { createFakeSocialSignIn } from '../../dev/fakes/createFakeSocialSignIn';
+import {
+  createAccount,
+  createFakeConnectivity,
+  createUniqueId,
+  createUser,
+  getStoredDocument,
+  renderApp,
+  type TestAccount,
+} from '../support/screens';
+
+async function press(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function type(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function signIn({ email, password }: TestAccount): Promise<void> {
+  await type('Email', email);
+  await type('Password', password);
+  await press('Sign in');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a wrong password shows an inline error', async () => {
+  const account = await createAccount();
+  await renderApp();
+
+  await signIn({ ...account, password: 'not-the-password' });
+
+  expect(
+    await screen.findByText('That email and password don’t match.')
+  ).toBeOnTheScreen();
+});
+
+test('Sign in says "Offline" without a network', async () => {
+  await renderApp({ dependencies: { connectivity: createFakeConnectivity(false) } });
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
+test('the Google button is absent without a configured client id', async () => {
+  await renderApp({ dependencies: { socialSignIn: null } });
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
+});
+
+test('a link that arrives on the Sign in screen opens after signing in', async () => {
+  const user = await createUser();
+  const addLinkListener = jest.spyOn(Linking, 'addEventListener');
+  await renderApp();
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  for (const [, listener] of addLinkListener.mock.calls) {
+    await listener({ url: 'couplet://settings/profile' });
+  }
+  await signIn(user);
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue(
+    user.displayName
+  );
+});
+
+test('a taken handle is reported at its field', async () => {
+  const [account, otherUser] = await Promise.all([createAccount(), createUser()]);
+  await renderApp({ user: account });
+
+  await type('Display name', 'Zoë Sørensen');
+  await type('Handle', `@${otherUser.handle}`);
+  await press('Save profile');
+
+  expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
+});
+
+test('a Google account is deleted after signing in with Google again', async () => {
+  const socialSignIn = createFakeSocialSignIn(`${createUniqueId()}@example.com`);
+  const { firebase } = await renderApp({
+    path: '/settings/delete-account',
+    dependencies: { socialSignIn },
+  });
+  await press('Continue with Google');
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Robin Vale');
+  const handle = createUniqueId();
+  await type('Handle', handle);
+  await press('Save profile');
+
+  await press('Delete my account');
+
+  await waitFor(() => expect(firebase.auth.currentUser).toBeNull());
+  expect(await getStoredDocument(COLLECTIONS.handles, handle)).toBeUndefined();
+});
