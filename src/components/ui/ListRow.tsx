@@ -78,7 +78,11 @@ export function ListRow({
     return <View style={[styles.row, style]}>{content}</View>;
   }
   return (
-    <Touchable style={[styles.row, style]} onPress={onPress} {...touchableProps}>
+    <Touchable
+      style={[styles.row, touchableProps.isDisabled && styles.disabled, style]}
+      onPress={onPress}
+      {...touchableProps}
+    >
       {content}
     </Touchable>
   );
@@ -92,6 +96,8 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: SPACING.sm,
   },
+  // Dimmed less than other controls, since the subtitle often says why the row is disabled.
+  disabled: { opacity: 0.6 },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: '45%' },
 });
