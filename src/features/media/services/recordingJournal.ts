@@ -1,0 +1,90 @@
+import type { MediaFile } from '@couplet/domain';
+
+import type { Session } from '@/lib/session';
+
+import { getLocalUri, getMediaFileName, removeLocalCopy } from './localMedia';
+import { probeDurationSeconds } from './nativeAudio';
+
+const KEY_PREFIX = 'media/recordings/';
+/** A recorder that captured nothing can still leave a container header. */
+const MIN_RECORDING_BYTE_COUNT = 512;
+
+const RECORDING_MIME = 'audio/mp4';
+
+/** Stored from before a recording starts until an idea or a project holds it. */
+export interface JournalEntry {
+  id: string;
+  name: string;
+  /** The recorder's own file, or `null` when it has none in the document directory. */
+  recorderFileName: string | null;
+}
+
+export function writeJournalEntry({ storage }: Session, entry: JournalEntry): void {
+  storage.write(KEY_PREFIX + entry.id, entry);
+}
+
+export function removeJournalEntry({ storage }: Session, id: string): void {
+  storage.remove(KEY_PREFIX + id);
+}
+
+/** A project refused the file. If it is a recording, the next start recovers it. */
+export function keepRefusedRecording(session: Session, { id, name, origin }: MediaFile): void {
+  if (origin === 'recorded') {
+    writeJournalEntry(session, { id, name, recorderFileName: null });
+  }
+}
+
+export async function discardRecording(session: Session, { id, recorderFileName }: JournalEntry): Promise<void> {
+  if (recorderFileName) {
+    await session.dependencies.localFiles.removeFile(recorderFileName);
+  }
+  await removeLocalCopy(session, { id, mime: RECORDING_MIME });
+  removeJournalEntry(session, id);
+}
+
+/** Moves the recorder's file among the account's media. Resolves to `null` when it is empty. */
+export async function storeRecording(
+  session: Session,
+  { id, name }: JournalEntry,
+  recorderUri: string | null
+): Promise<Omit<MediaFile, 'durationSeconds' | 'waveform'> | null> {
+  const { localFiles } = session.dependencies;
+  const identity = { id, mime: RECORDING_MIME } as const;
+  if (recorderUri) {
+    await localFiles.moveFile(recorderUri, getMediaFileName(session, identity));
+  }
+  const uri = await getLocalUri(session, identity);
+  const byteCount = uri ? (await localFiles.openFile(uri)).byteCount : 0;
+  return byteCount < MIN_RECORDING_BYTE_COUNT
+    ? null
+    : { ...identity, name, byteCount, origin: 'recorded', aspectRatio: null };
+}
+
+async function recoverRecording(session: Session, entry: JournalEntry): Promise<MediaFile | null> {
+  const recorderUri = entry.recorderFileName && (await session.dependencies.localFiles.getUri(entry.recorderFileName));
+  const file = await storeRecording(session, entry, recorderUri);
+  const uri = file && (await getLocalUri(session, file));
+  const durationSeconds = uri && (await probeDurationSeconds(uri));
+  return file && durationSeconds ? { ...file, durationSeconds, waveform: null } : null;
+}
+
+/**
+ * Hands over each playable recording that an earlier run left, and discards the others.
+ * Call it once per session. Resolves to the number of discarded recordings.
+ */
+export async function recoverRecordings(session: Session, onRecovered: (file: MediaFile) => void): Promise<number> {
+  const { storage } = session;
+  const entries = storage.listKeys(KEY_PREFIX).flatMap((key) => storage.read<JournalEntry>(key) ?? []);
+  let discardedCount = 0;
+  for (const entry of entries) {
+    const file = await recoverRecording(session, entry);
+    if (file) {
+      onRecovered(file);
+      removeJournalEntry(session, entry.id);
+    } else {
+      await discardRecording(session, entry);
+      discardedCount += 1;
+    }
+  }
+  return discardedCount;
+}
