@@ -31,7 +31,8 @@ export function createBrowserFiles(): LocalFiles {
       if (!response) {
         return null;
       }
-      const uri = uriByFileName.get(fileName) ?? URL.createObjectURL(await response.blob());
+      const uri =
+        uriByFileName.get(fileName) ?? URL.createObjectURL(await response.blob());
       uriByFileName.set(fileName, uri);
       return uri;
     },
@@ -40,12 +41,18 @@ export function createBrowserFiles(): LocalFiles {
       const blob = await fetchBlob(uri);
       return {
         byteCount: blob.size,
-        readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        readBytes: async (offset, length) =>
+          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
       };
     },
 
     uploadFile: async (uri, { url, headers }, { signal }) => {
-      await fetchBlob(url, { method: 'PUT', headers, signal, body: await fetchBlob(uri) });
+      await fetchBlob(url, {
+        method: 'PUT',
+        headers,
+        signal,
+        body: await fetchBlob(uri),
+      });
     },
 
     removeFile: async (fileName) => {

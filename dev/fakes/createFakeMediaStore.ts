@@ -11,7 +11,10 @@ export type TemporaryFileWriter = (bytes: Uint8Array<ArrayBuffer>) => string;
  * Keeps files in this phone's document directory, so no other phone can get them. Seeded
  * assets are the exception: every phone produces those itself.
  */
-export function createFakeMediaStore(localFiles: LocalFiles, writeTemporaryFile: TemporaryFileWriter): MediaStore {
+export function createFakeMediaStore(
+  localFiles: LocalFiles,
+  writeTemporaryFile: TemporaryFileWriter
+): MediaStore {
   const getPath = (id: string): string => `fake-media-store/${id}`;
   return {
     put: async (localUri, { id, onProgress }) => {
@@ -24,7 +27,9 @@ export function createFakeMediaStore(localFiles: LocalFiles, writeTemporaryFile:
         return Asset.fromModule(require('../media/porchLight.jpg')).uri;
       }
       const seededAudio = synthesizeSeededAudio(id);
-      return seededAudio ? writeTemporaryFile(seededAudio) : localFiles.getUri(getPath(id));
+      return seededAudio
+        ? writeTemporaryFile(seededAudio)
+        : localFiles.getUri(getPath(id));
     },
     remove: (id) => localFiles.removeFile(getPath(id)),
   };

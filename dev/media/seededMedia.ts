@@ -15,8 +15,12 @@ export const SEEDED_CLIP_ID = 'seeded-clip';
 export const SEEDED_IMAGE_ID = 'seeded-image';
 
 const NOTES_BY_ASSET_ID: Record<string, number[]> = {
-  [SEEDED_TRACK_ID]: range(4).flatMap(() => CHORDS.flatMap((chord) => [...chord, ...[...chord].reverse()])),
-  [SEEDED_CLIP_ID]: [69, 72, 76, 74, 72, 74, 69, 67, 69, 72, 76, 79, 77, 76, 74, 72, 74, 71, 69, 69],
+  [SEEDED_TRACK_ID]: range(4).flatMap(() =>
+    CHORDS.flatMap((chord) => [...chord, ...[...chord].reverse()])
+  ),
+  [SEEDED_CLIP_ID]: [
+    69, 72, 76, 74, 72, 74, 69, 67, 69, 72, 76, 79, 77, 76, 74, 72, 74, 71, 69, 69,
+  ],
 };
 
 /** Returns the WAV file of a seeded asset, or `null` for any other id. */

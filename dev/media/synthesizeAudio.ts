@@ -9,7 +9,10 @@ function encodeWav(samples: Float32Array): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(WAV_HEADER_LENGTH + samples.length * 2);
   const view = new DataView(bytes.buffer);
   const writeText = (offset: number, text: string): void =>
-    bytes.set(Array.from(text, (character) => character.charCodeAt(0)), offset);
+    bytes.set(
+      Array.from(text, (character) => character.charCodeAt(0)),
+      offset
+    );
 
   writeText(0, 'RIFF');
   view.setUint32(4, bytes.length - 8, true);
@@ -23,23 +26,30 @@ function encodeWav(samples: Float32Array): Uint8Array<ArrayBuffer> {
   view.setUint16(34, 16, true); // Bits per sample
   writeText(36, 'data');
   view.setUint32(40, samples.length * 2, true);
-  samples.forEach((sample, index) => view.setInt16(WAV_HEADER_LENGTH + index * 2, Math.tanh(sample) * 32767, true));
+  samples.forEach((sample, index) =>
+    view.setInt16(WAV_HEADER_LENGTH + index * 2, Math.tanh(sample) * 32767, true)
+  );
   return bytes;
 }
 
 /** Returns a WAV file that plays each MIDI note as a plucked eighth note at 92 BPM. */
 export function synthesizeMelody(notes: readonly number[]): Uint8Array<ArrayBuffer> {
-  const samples = new Float32Array(Math.ceil((notes.length * SECONDS_PER_STEP + NOTE_SECONDS) * SAMPLE_RATE));
+  const samples = new Float32Array(
+    Math.ceil((notes.length * SECONDS_PER_STEP + NOTE_SECONDS) * SAMPLE_RATE)
+  );
   notes.forEach((note, step) => {
     const radiansPerSecond = 2 * Math.PI * 440 * 2 ** ((note - 69) / 12);
     const accent = step % 4 === 0 ? 0.5 : 0.3;
-    const gain = accent * (PHRASE_GAINS[Math.floor(step / 16) % PHRASE_GAINS.length] ?? 1);
+    const gain =
+      accent * (PHRASE_GAINS[Math.floor(step / 16) % PHRASE_GAINS.length] ?? 1);
     const firstIndex = Math.floor(step * SECONDS_PER_STEP * SAMPLE_RATE);
     for (let offset = 0; offset < NOTE_SECONDS * SAMPLE_RATE - 1; offset++) {
       const time = offset / SAMPLE_RATE;
       const envelope = Math.min(time * 200, 1) * Math.exp(-4.5 * time);
-      const tone = Math.sin(radiansPerSecond * time) + 0.3 * Math.sin(2 * radiansPerSecond * time);
-      samples[firstIndex + offset] = (samples[firstIndex + offset] ?? 0) + gain * envelope * tone;
+      const tone =
+        Math.sin(radiansPerSecond * time) + 0.3 * Math.sin(2 * radiansPerSecond * time);
+      samples[firstIndex + offset] =
+        (samples[firstIndex + offset] ?? 0) + gain * envelope * tone;
     }
   });
   return encodeWav(samples);

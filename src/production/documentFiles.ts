@@ -41,17 +41,24 @@ export const documentFiles: LocalFiles = {
     };
   },
 
-  copyFile: async (sourceUri, fileName) => new File(sourceUri).copy(prepareFile(fileName), REPLACE_EXISTING),
+  copyFile: async (sourceUri, fileName) =>
+    new File(sourceUri).copy(prepareFile(fileName), REPLACE_EXISTING),
 
-  moveFile: async (sourceUri, fileName) => new File(sourceUri).move(prepareFile(fileName), REPLACE_EXISTING),
+  moveFile: async (sourceUri, fileName) =>
+    new File(sourceUri).move(prepareFile(fileName), REPLACE_EXISTING),
 
   downloadFile: async (url, fileName, { onProgress, signal }) => {
     // Android writes straight to the destination and leaves a partial file on failure.
-    const download = await File.downloadFileAsync(url, prepareFile(`${fileName}.partial`), {
-      idempotent: true,
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) => onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-    });
+    const download = await File.downloadFileAsync(
+      url,
+      prepareFile(`${fileName}.partial`),
+      {
+        idempotent: true,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+      }
+    );
     await download.move(prepareFile(fileName), REPLACE_EXISTING);
   },
 
@@ -60,7 +67,8 @@ export const documentFiles: LocalFiles = {
       httpMethod: 'PUT',
       headers,
       signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
     });
     if (status < 200 || status >= 300) {
       throw new Error(`upload to ${path} failed with status ${status}`);
@@ -69,5 +77,6 @@ export const documentFiles: LocalFiles = {
 
   removeFile: async (fileName) => deleteIfExists(new File(Paths.document, fileName)),
 
-  removeDirectory: async (directoryName) => deleteIfExists(new Directory(Paths.document, directoryName)),
+  removeDirectory: async (directoryName) =>
+    deleteIfExists(new Directory(Paths.document, directoryName)),
 };

@@ -32,7 +32,12 @@ export function createSignedUrlMediaStore(
 ): MediaStore {
   return {
     put: async (localUri, { id: assetId, projectId, mime, byteCount, ...options }) => {
-      const target = await callServer(createMediaUploadUrlCallable, { projectId, assetId, mime, byteCount });
+      const target = await callServer(createMediaUploadUrlCallable, {
+        projectId,
+        assetId,
+        mime,
+        byteCount,
+      });
       await uploadFile(localUri, target, options);
       if (projectId !== null) {
         await callServer(completeMediaUploadCallable, { projectId, assetId });
@@ -41,7 +46,10 @@ export function createSignedUrlMediaStore(
     },
 
     getUrl: async (assetId, projectId) => {
-      const { url } = await callServer(createMediaDownloadUrlCallable, { projectId, assetId });
+      const { url } = await callServer(createMediaDownloadUrlCallable, {
+        projectId,
+        assetId,
+      });
       return url;
     },
 

@@ -41,7 +41,8 @@ export function createMemoryFiles(): LocalFiles {
       await copyFile(sourceUri, fileName);
       bytesByUri.delete(sourceUri);
     },
-    getUri: async (fileName) => (bytesByUri.has(getDocumentUri(fileName)) ? getDocumentUri(fileName) : null),
+    getUri: async (fileName) =>
+      bytesByUri.has(getDocumentUri(fileName)) ? getDocumentUri(fileName) : null,
     openFile: async (uri) => createByteSource(readFile(uri)),
     downloadFile: rejectTransfer,
     uploadFile: rejectTransfer,

@@ -33,7 +33,13 @@ async function readSuccessBody(response: Response, operation: string): Promise<s
 export function createS3ObjectStorage(getConfig: () => S3Config): ObjectStorage {
   const createClient = (): AwsClient => {
     const { region, accessKeyId, secretAccessKey } = getConfig();
-    return new AwsClient({ service: 's3', region, accessKeyId, secretAccessKey, retries: RETRY_COUNT });
+    return new AwsClient({
+      service: 's3',
+      region,
+      accessKeyId,
+      secretAccessKey,
+      retries: RETRY_COUNT,
+    });
   };
   const getBucketUrl = (): string => getConfig().bucketUrl.replace(/\/+$/, '');
   const getObjectUrl = (key: string): string => `${getBucketUrl()}/${key}`;
@@ -48,12 +54,18 @@ export function createS3ObjectStorage(getConfig: () => S3Config): ObjectStorage 
   };
 
   const listKeys = async (prefix: string, startAfter = ''): Promise<string[]> => {
-    const query = new URLSearchParams({ 'list-type': '2', prefix, 'start-after': startAfter });
+    const query = new URLSearchParams({
+      'list-type': '2',
+      prefix,
+      'start-after': startAfter,
+    });
     const response = await createClient().fetch(`${getBucketUrl()}?${query}`);
     const xml = await readSuccessBody(response, `listing prefix ${prefix}`);
     const keys = readXmlValues(xml, 'Key');
     const isTruncated = readXmlValues(xml, 'IsTruncated').includes('true');
-    return isTruncated && keys.length > 0 ? [...keys, ...(await listKeys(prefix, keys.at(-1)))] : keys;
+    return isTruncated && keys.length > 0
+      ? [...keys, ...(await listKeys(prefix, keys.at(-1)))]
+      : keys;
   };
 
   return {
@@ -90,7 +102,9 @@ export function createS3ObjectStorage(getConfig: () => S3Config): ObjectStorage 
     },
 
     removeObject: async (key) => {
-      const response = await createClient().fetch(getObjectUrl(key), { method: 'DELETE' });
+      const response = await createClient().fetch(getObjectUrl(key), {
+        method: 'DELETE',
+      });
       await readSuccessBody(response, `removing key ${key}`);
     },
   };

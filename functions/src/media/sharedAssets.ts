@@ -8,27 +8,46 @@ import {
 } from '@couplet/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { createCallableError, getDocumentRef, readActiveProject, readDocument } from '../core';
+import {
+  createCallableError,
+  getDocumentRef,
+  readActiveProject,
+  readDocument,
+} from '../core';
 import { getPrivateKey, getSharedKey } from './objectKeys';
 import type { ObjectStorage } from './objectStorage';
 
-export async function readSharedAsset(projectId: string, assetId: string, transaction?: Transaction): Promise<MediaAsset> {
+export async function readSharedAsset(
+  projectId: string,
+  assetId: string,
+  transaction?: Transaction
+): Promise<MediaAsset> {
   const ref = getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), assetId);
   const asset = await readDocument(ref, transaction);
   if (!asset) {
-    throw createCallableError('mediaRemoved', `project ${projectId} has no asset ${assetId}`);
+    throw createCallableError(
+      'mediaRemoved',
+      `project ${projectId} has no asset ${assetId}`
+    );
   }
   return asset;
 }
 
 export function assertAssetOwner(asset: MediaAsset, uid: string): void {
   if (asset.ownerId !== uid) {
-    throw createCallableError('notAddedByCaller', `uid ${uid} did not add asset ${asset.id}`);
+    throw createCallableError(
+      'notAddedByCaller',
+      `uid ${uid} did not add asset ${asset.id}`
+    );
   }
 }
 
 /** Reads an asset that `uid` added to a project of which they are still a member. */
-export async function readOwnSharedAsset(projectId: string, assetId: string, uid: string): Promise<MediaAsset> {
+export async function readOwnSharedAsset(
+  projectId: string,
+  assetId: string,
+  uid: string
+): Promise<MediaAsset> {
   await readActiveProject(projectId, uid);
   const asset = await readSharedAsset(projectId, assetId);
   assertAssetOwner(asset, uid);
@@ -64,10 +83,16 @@ export async function renameMediaAsset(
   uid: string
 ): Promise<MediaAsset> {
   const asset = await readOwnSharedAsset(projectId, assetId, uid);
-  await getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), assetId).update({ name });
+  await getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), assetId).update({
+    name,
+  });
   return { ...asset, name };
 }
 
-export function removeSharedObject(objectStorage: ObjectStorage, projectId: string, assetId: string): Promise<void> {
+export function removeSharedObject(
+  objectStorage: ObjectStorage,
+  projectId: string,
+  assetId: string
+): Promise<void> {
   return objectStorage.removeObject(getSharedKey(projectId, assetId));
 }

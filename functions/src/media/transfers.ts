@@ -40,7 +40,9 @@ export async function completeMediaUpload(
       `asset ${assetId} has ${byteCount ?? 0} stored bytes, expected ${asset.byteCount}`
     );
   }
-  await getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), assetId).update({ uploadState: 'done' });
+  await getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), assetId).update({
+    uploadState: 'done',
+  });
   return null;
 }
 
@@ -52,7 +54,8 @@ export async function createMediaDownloadUrl(
   if (projectId !== null) {
     await readMemberProject(projectId, uid);
   }
-  const key = projectId === null ? getPrivateKey(uid, assetId) : getSharedKey(projectId, assetId);
+  const key =
+    projectId === null ? getPrivateKey(uid, assetId) : getSharedKey(projectId, assetId);
   const isStored = (await objectStorage.getByteCount(key)) !== null;
   return { url: isStored ? await objectStorage.signDownload(key) : null };
 }

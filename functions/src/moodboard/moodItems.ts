@@ -10,8 +10,19 @@ import {
   type saveMoodItemCallable,
 } from '@couplet/domain';
 
-import { createCallableError, getDocumentRef, readActiveProject, readDocument, runTransaction } from '../core';
-import { assertAssetOwner, readSharedAsset, removeSharedObject, type ObjectStorage } from '../media';
+import {
+  createCallableError,
+  getDocumentRef,
+  readActiveProject,
+  readDocument,
+  runTransaction,
+} from '../core';
+import {
+  assertAssetOwner,
+  readSharedAsset,
+  removeSharedObject,
+  type ObjectStorage,
+} from '../media';
 
 export function saveMoodItem(
   { projectId, item: content }: RequestOf<typeof saveMoodItemCallable>,
@@ -22,24 +33,38 @@ export function saveMoodItem(
     const project = await readActiveProject(projectId, caller.id, transaction);
     const storedItem = await readDocument(itemRef, transaction);
     if (storedItem && storedItem.addedBy !== caller.id) {
-      throw createCallableError('notAddedByCaller', `uid ${caller.id} did not add item ${content.id}`);
+      throw createCallableError(
+        'notAddedByCaller',
+        `uid ${caller.id} did not add item ${content.id}`
+      );
     }
     // A repeated request can arrive after a co-writer made the clip the main track.
     if (content.id === project.mainAudioId) {
       return null;
     }
 
-    const item = buildMoodItem({ ...content, position: storedItem?.position ?? content.position }, caller.id);
-    const asset = item.mediaId ? await readSharedAsset(projectId, item.mediaId, transaction) : null;
+    const item = buildMoodItem(
+      { ...content, position: storedItem?.position ?? content.position },
+      caller.id
+    );
+    const asset = item.mediaId
+      ? await readSharedAsset(projectId, item.mediaId, transaction)
+      : null;
     if (asset) {
       assertAssetOwner(asset, caller.id);
     }
-    const expectedKind = storedItem?.kind ?? (asset ? getMediaKind(asset.mime) : item.kind);
+    const expectedKind =
+      storedItem?.kind ?? (asset ? getMediaKind(asset.mime) : item.kind);
     if (item.kind !== expectedKind) {
-      throw createCallableError('invalidRequest', `item ${item.id} has kind ${item.kind}, expected ${expectedKind}`);
+      throw createCallableError(
+        'invalidRequest',
+        `item ${item.id} has kind ${item.kind}, expected ${expectedKind}`
+      );
     }
     transaction.set(itemRef, item);
-    transaction.update(getDocumentRef(COLLECTIONS.projects, projectId), { updatedAt: Date.now() });
+    transaction.update(getDocumentRef(COLLECTIONS.projects, projectId), {
+      updatedAt: Date.now(),
+    });
     return null;
   });
 }
@@ -70,11 +95,16 @@ export async function removeMoodItem(
   const removedItem = await runTransaction(async (transaction) => {
     const item = await readDocument(itemRef, transaction);
     if (item && !canRemoveMoodItem(item, project, caller.id)) {
-      throw createCallableError('notAddedByCaller', `uid ${caller.id} may not remove item ${itemId}`);
+      throw createCallableError(
+        'notAddedByCaller',
+        `uid ${caller.id} may not remove item ${itemId}`
+      );
     }
     transaction.delete(itemRef);
     if (item?.mediaId) {
-      transaction.delete(getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), item.mediaId));
+      transaction.delete(
+        getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), item.mediaId)
+      );
     }
     return item;
   });

@@ -8,7 +8,12 @@ import {
   type setMainTrackCallable,
 } from '@couplet/domain';
 
-import { createCallableError, getDocumentRef, readActiveProject, runTransaction } from '../core';
+import {
+  createCallableError,
+  getDocumentRef,
+  readActiveProject,
+  runTransaction,
+} from '../core';
 import { readSharedAsset } from '../media';
 
 export function setMainTrack(
@@ -23,12 +28,22 @@ export function setMainTrack(
     }
     const track = mediaId ? await readSharedAsset(projectId, mediaId, transaction) : null;
     if (track && getMediaKind(track.mime) !== 'audio') {
-      throw createCallableError('invalidRequest', `asset ${track.id} has type ${track.mime}, expected audio`);
+      throw createCallableError(
+        'invalidRequest',
+        `asset ${track.id} has type ${track.mime}, expected audio`
+      );
     }
 
     if (project.mainAudioId) {
-      const replacedTrack = await readSharedAsset(projectId, project.mainAudioId, transaction);
-      transaction.set(getDocumentRef(moodItems, replacedTrack.id), buildReplacedTrackItem(replacedTrack, replacedPosition));
+      const replacedTrack = await readSharedAsset(
+        projectId,
+        project.mainAudioId,
+        transaction
+      );
+      transaction.set(
+        getDocumentRef(moodItems, replacedTrack.id),
+        buildReplacedTrackItem(replacedTrack, replacedPosition)
+      );
     }
     if (track) {
       transaction.delete(getDocumentRef(moodItems, track.id));

@@ -7,7 +7,7 @@ export { RecordSheet } from './components/RecordSheet';
 export { TrackPlayer } from './components/TrackPlayer';
 export { usePrivateAssets, useSharedAssets } from './hooks/useAssets';
 export { useImageUri } from './hooks/useLocalCopy';
-export { useMediaPicker } from './hooks/useMediaPicker';
+export { useMediaPicker, type MediaPicker } from './hooks/useMediaPicker';
 export { usePausePlaybackOnUnmount, usePlayback } from './hooks/usePlayback';
 export { useRecorder, useRecordingRecovery } from './hooks/useRecorder';
 export { readPrivateAsset } from './services/assetCollections';
@@ -15,4 +15,9 @@ export { removeAllLocalMedia } from './services/localMedia';
 export { MEDIA_MUTATIONS } from './services/mediaMutations';
 export { getPlayer } from './services/MediaPlayer';
 export { removePrivateAsset, savePrivateAsset } from './services/privateAssets';
-export { addSharedAsset, copyAssetToProject, releaseSharedAsset, renameSharedAsset } from './services/sharedAssets';
+export {
+  addSharedAsset,
+  copyAssetToProject,
+  releaseSharedAsset,
+  renameSharedAsset,
+} from './services/sharedAssets';

@@ -1,3 +1,4 @@
+export { AudioMoodTab } from './components/AudioMoodTab';
 export { DockedPlayer } from './components/DockedPlayer';
 export { useMoodBoard } from './hooks/useMoodBoard';
 export { addFileToProject, addPrivateAssetToProject } from './services/boardActions';

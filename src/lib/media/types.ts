@@ -6,7 +6,8 @@ export interface TransferOptions {
   signal?: AbortSignal;
 }
 
-export type UploadMeta = Pick<MediaAsset, 'id' | 'projectId' | 'mime' | 'byteCount'> & TransferOptions;
+export type UploadMeta = Pick<MediaAsset, 'id' | 'projectId' | 'mime' | 'byteCount'> &
+  TransferOptions;
 
 /** Where files are kept for other phones. Ids are asset ids. */
 export interface MediaStore {
@@ -31,9 +32,17 @@ export interface LocalFiles {
   copyFile: (sourceUri: string, fileName: string) => Promise<void>;
   moveFile: (sourceUri: string, fileName: string) => Promise<void>;
   /** The file exists only once it is complete. */
-  downloadFile: (url: string, fileName: string, options: TransferOptions) => Promise<void>;
+  downloadFile: (
+    url: string,
+    fileName: string,
+    options: TransferOptions
+  ) => Promise<void>;
   /** Sends the file as a PUT body. Rejects unless the response status is 2xx. */
-  uploadFile: (uri: string, target: UploadTarget, options: TransferOptions) => Promise<void>;
+  uploadFile: (
+    uri: string,
+    target: UploadTarget,
+    options: TransferOptions
+  ) => Promise<void>;
   /** Succeeds also when the file does not exist. */
   removeFile: (fileName: string) => Promise<void>;
   removeDirectory: (directoryName: string) => Promise<void>;

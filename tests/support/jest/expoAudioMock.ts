@@ -15,7 +15,12 @@ export const audioDevice = {
 };
 
 export function resetAudioDevice(): void {
-  Object.assign(audioDevice, { isPermissionGranted: true, recordedByteCount: 4096, durationSeconds: 30, players: [] });
+  Object.assign(audioDevice, {
+    isPermissionGranted: true,
+    recordedByteCount: 4096,
+    durationSeconds: 30,
+    players: [],
+  });
 }
 
 export class MockAudioRecorder {
@@ -45,7 +50,11 @@ export class MockAudioRecorder {
 
   getStatus() {
     const currentMillis = this.startTime === null ? 0 : Date.now() - this.startTime;
-    return { isRecording: this.startTime !== null, durationMillis: this.earlierMillis + currentMillis, metering: -12 };
+    return {
+      isRecording: this.startTime !== null,
+      durationMillis: this.earlierMillis + currentMillis,
+      metering: -12,
+    };
   }
 }
 
@@ -59,7 +68,9 @@ class MockAudioPlayer {
   constructor(readonly uri: string) {
     void Promise.resolve().then(() => {
       this.duration = audioDevice.durationSeconds ?? 0;
-      this.emitStatus({ error: audioDevice.durationSeconds === null ? 'undecodable' : null });
+      this.emitStatus({
+        error: audioDevice.durationSeconds === null ? 'undecodable' : null,
+      });
     });
   }
 
@@ -67,10 +78,15 @@ class MockAudioPlayer {
   emitStatus(status: Partial<AudioStatus>): void {
     this.currentTime = status.currentTime ?? this.currentTime;
     const { playing, currentTime, duration } = this;
-    this.listeners.forEach((listener) => listener({ isLoaded: true, playing, currentTime, duration, ...status }));
+    this.listeners.forEach((listener) =>
+      listener({ isLoaded: true, playing, currentTime, duration, ...status })
+    );
   }
 
-  addListener(_eventName: string, listener: (status: Partial<AudioStatus>) => void): void {
+  addListener(
+    _eventName: string,
+    listener: (status: Partial<AudioStatus>) => void
+  ): void {
     this.listeners.push(listener);
   }
 

@@ -1,5 +1,11 @@
 import { LIMITS } from '../core';
-import { MEDIA_FORMATS, type MediaAsset, type MediaFile, type MediaKind, type MediaMime } from './types';
+import {
+  MEDIA_FORMATS,
+  type MediaAsset,
+  type MediaFile,
+  type MediaKind,
+  type MediaMime,
+} from './types';
 
 export const MAX_BYTE_COUNT_BY_KIND: Record<MediaKind, number> = {
   audio: LIMITS.audioByteCount,

@@ -19,7 +19,9 @@ function isMediaMime(value: unknown): value is MediaMime {
 }
 
 const contentFields = {
-  mime: string<MediaMime>().required().test('mime', '${path} is not a supported format', isMediaMime),
+  mime: string<MediaMime>()
+    .required()
+    .test('mime', '${path} is not a supported format', isMediaMime),
   byteCount: number()
     .required()
     .integer()
@@ -33,7 +35,9 @@ const mediaFileSchema = object({
   ...contentFields,
   id: idSchema,
   name: titleSchema,
-  origin: string().required().oneOf(['recorded', 'imported'] as const),
+  origin: string()
+    .required()
+    .oneOf(['recorded', 'imported'] as const),
   durationSeconds: number().min(0).nullable().defined(),
   waveform: array(number().required().integer().min(0).max(MAX_WAVEFORM_LEVEL))
     .max(WAVEFORM_LENGTH)
@@ -53,7 +57,11 @@ const assetSchema = sharedAssetSchema.shape({ projectId: idSchema.nullable() });
  */
 export const createMediaAssetCallable = defineCallable(
   'createMediaAsset',
-  object({ projectId: idSchema, file: mediaFileSchema, privateAssetId: idSchema.nullable() })
+  object({
+    projectId: idSchema,
+    file: mediaFileSchema,
+    privateAssetId: idSchema.nullable(),
+  })
 ).returning<MediaAsset>();
 
 export const renameMediaAssetCallable = defineCallable(

@@ -24,7 +24,10 @@ function findMime(patterns: [RegExp, MediaMime][], text: string): MediaMime | un
 }
 
 /** Reads the format from the content, because pickers report MIME types inconsistently. */
-export function detectAudioMime(leadingBytes: Uint8Array, fileName: string): MediaMime | null {
+export function detectAudioMime(
+  leadingBytes: Uint8Array,
+  fileName: string
+): MediaMime | null {
   const signature = String.fromCharCode(...leadingBytes);
   return (
     findMime(MIME_BY_SIGNATURE, signature) ??

@@ -37,7 +37,11 @@ const WINDOW_FRAME_COUNT = 2048;
 const WAV_ENCODINGS = { integer: 1, float: 3, extensible: 0xfffe };
 
 /** Pads with zeros past the end of the file, so that a truncated header cannot throw. */
-async function readView(source: ByteSource, offset: number, length: number): Promise<DataView> {
+async function readView(
+  source: ByteSource,
+  offset: number,
+  length: number
+): Promise<DataView> {
   const bytes = new Uint8Array(length);
   bytes.set(await source.readBytes(offset, length));
   return new DataView(bytes.buffer);
@@ -47,13 +51,23 @@ function readTag(view: DataView, offset: number): string {
   return String.fromCharCode(...new Uint8Array(view.buffer, offset, 4));
 }
 
-async function readChunks(source: ByteSource, isLittleEndian: boolean): Promise<Map<string, Chunk>> {
+async function readChunks(
+  source: ByteSource,
+  isLittleEndian: boolean
+): Promise<Map<string, Chunk>> {
   const chunkByTag = new Map<string, Chunk>();
   let headerOffset = FILE_HEADER_LENGTH;
-  for (let index = 0; index < MAX_CHUNK_COUNT && headerOffset + CHUNK_HEADER_LENGTH <= source.byteCount; index++) {
+  for (
+    let index = 0;
+    index < MAX_CHUNK_COUNT && headerOffset + CHUNK_HEADER_LENGTH <= source.byteCount;
+    index++
+  ) {
     const header = await readView(source, headerOffset, CHUNK_HEADER_LENGTH);
     const offset = headerOffset + CHUNK_HEADER_LENGTH;
-    const byteCount = Math.min(header.getUint32(4, isLittleEndian), source.byteCount - offset);
+    const byteCount = Math.min(
+      header.getUint32(4, isLittleEndian),
+      source.byteCount - offset
+    );
     chunkByTag.set(readTag(header, 0), { offset, byteCount });
     headerOffset = offset + byteCount + (byteCount % 2);
   }
@@ -106,7 +120,11 @@ function readSample(view: DataView, offset: number, format: PcmFormat): number {
   return view.getInt16(upperOffset, isLittleEndian) / 32768;
 }
 
-async function measureSamples(source: ByteSource, samples: Chunk, format: PcmFormat): Promise<AudioMeasurement | null> {
+async function measureSamples(
+  source: ByteSource,
+  samples: Chunk,
+  format: PcmFormat
+): Promise<AudioMeasurement | null> {
   const frameByteCount = format.channelCount * format.sampleByteCount;
   const frameCount = Math.floor(samples.byteCount / frameByteCount);
   const durationSeconds = frameCount / format.sampleRate;
@@ -118,8 +136,13 @@ async function measureSamples(source: ByteSource, samples: Chunk, format: PcmFor
   const levels: number[] = [];
   for (const index of range(WAVEFORM_LENGTH)) {
     const firstFrame = Math.floor((index * frameCount) / WAVEFORM_LENGTH);
-    const windowLength = Math.min(WINDOW_FRAME_COUNT, frameCount - firstFrame) * frameByteCount;
-    const view = await readView(source, samples.offset + firstFrame * frameByteCount, windowLength);
+    const windowLength =
+      Math.min(WINDOW_FRAME_COUNT, frameCount - firstFrame) * frameByteCount;
+    const view = await readView(
+      source,
+      samples.offset + firstFrame * frameByteCount,
+      windowLength
+    );
     const amplitudes = range(0, windowLength, frameByteCount).map((offset) =>
       Math.abs(readSample(view, offset, format))
     );
@@ -129,7 +152,9 @@ async function measureSamples(source: ByteSource, samples: Chunk, format: PcmFor
 }
 
 /** Measures an uncompressed WAV or AIFF file. Resolves to `null` for any other content. */
-export async function measurePcmAudio(source: ByteSource): Promise<AudioMeasurement | null> {
+export async function measurePcmAudio(
+  source: ByteSource
+): Promise<AudioMeasurement | null> {
   const formType = readTag(await readView(source, 0, FILE_HEADER_LENGTH), 8);
   if (!['WAVE', 'AIFF', 'AIFC'].includes(formType)) {
     return null;
@@ -143,7 +168,9 @@ export async function measurePcmAudio(source: ByteSource): Promise<AudioMeasurem
   }
 
   const formatView = await readView(source, formatChunk.offset, FORMAT_LENGTH);
-  const format = isWav ? parseWavFormat(formatView) : parseAiffFormat(formatView, formType === 'AIFC');
+  const format = isWav
+    ? parseWavFormat(formatView)
+    : parseAiffFormat(formatView, formType === 'AIFC');
   const headerLength = isWav ? 0 : AIFF_SOUND_HEADER_LENGTH;
   const samples = {
     offset: soundChunk.offset + headerLength,

@@ -12,7 +12,11 @@ export const linkTitleSchema = string().trim().max(LIMITS.titleLength);
 export const linkUrlSchema = string()
   .trim()
   .required()
-  .test('link', '${path} is not an http or https URL', (url) => !url || normalizeLinkUrl(url) !== null)
+  .test(
+    'link',
+    '${path} is not an http or https URL',
+    (url) => !url || normalizeLinkUrl(url) !== null
+  )
   .transform((url: unknown) => (typeof url === 'string' && normalizeLinkUrl(url)) || url);
 
 const nullSchema = string().nullable().oneOf([null]);
@@ -53,5 +57,9 @@ export const removeMoodItemCallable = defineCallable(
 /** The previous main track moves to `replacedPosition` on the board. A null `mediaId` sets none. */
 export const setMainTrackCallable = defineCallable(
   'setMainTrack',
-  object({ projectId: idSchema, mediaId: idSchema.nullable(), replacedPosition: positionSchema })
+  object({
+    projectId: idSchema,
+    mediaId: idSchema.nullable(),
+    replacedPosition: positionSchema,
+  })
 ).returning<Project>();

@@ -13,7 +13,9 @@ const LINK_PATTERN =
 /** Returns an `http` or `https` URL, adding `https://` when needed, or `null` for invalid input. */
 export function normalizeLinkUrl(text: string): string | null {
   const trimmedText = text.trim();
-  const candidate = SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`;
+  const candidate = SCHEME_PATTERN.test(trimmedText)
+    ? trimmedText
+    : `https://${trimmedText}`;
   const [, scheme, host, remainder] = LINK_PATTERN.exec(candidate) ?? [];
   return scheme && host && candidate.length <= MAX_LINK_LENGTH
     ? `${scheme.toLowerCase()}://${host.toLowerCase()}${remainder}`

@@ -9,9 +9,16 @@ export function buildMoodItem(content: MoodItemContent, addedBy: string): MoodIt
 
 /** The board item that a replaced main track becomes. It stays credited to its owner. */
 export function buildReplacedTrackItem(track: MediaAsset, position: string): MoodItem {
-  return buildMoodItem({ id: track.id, kind: 'audio', text: null, url: null, position }, track.ownerId);
+  return buildMoodItem(
+    { id: track.id, kind: 'audio', text: null, url: null, position },
+    track.ownerId
+  );
 }
 
-export function canRemoveMoodItem(item: MoodItem, project: Pick<Project, 'ownerId'>, uid: string): boolean {
+export function canRemoveMoodItem(
+  item: MoodItem,
+  project: Pick<Project, 'ownerId'>,
+  uid: string
+): boolean {
   return item.addedBy === uid || project.ownerId === uid;
 }

@@ -16,7 +16,9 @@ interface ClipPlayerProps {
 /** A small play button beside the waveform, for cards. An unstarted waveform is fully lit. */
 export function ClipPlayer({ asset, color, name }: ClipPlayerProps): ReactElement {
   const progress = usePlayback(asset, ({ status, positionSeconds }) =>
-    asset.waveform && status !== 'playing' && positionSeconds === 0 ? 1 : positionSeconds / (asset.durationSeconds || 1)
+    asset.waveform && status !== 'playing' && positionSeconds === 0
+      ? 1
+      : positionSeconds / (asset.durationSeconds || 1)
   );
   return (
     <View style={styles.row}>
@@ -30,6 +32,13 @@ export function ClipPlayer({ asset, color, name }: ClipPlayerProps): ReactElemen
 
 const styles = StyleSheet.create({
   // The negative margins align the visible button, which is smaller than its touch target.
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -6, marginVertical: -6, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginLeft: -6,
+    marginVertical: -6,
+    pointerEvents: 'box-none',
+  },
   waveform: { flex: 1, pointerEvents: 'none' },
 });

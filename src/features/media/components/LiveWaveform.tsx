@@ -19,16 +19,39 @@ export function LiveWaveform({ levels, isRecording }: LiveWaveformProps): ReactE
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const barCount = Math.floor((width * PLAYHEAD_FRACTION) / BAR_PITCH);
   const playheadX = (barCount + 0.5) * BAR_PITCH;
-  const dottedLine = { y1: height / 2, y2: height / 2, stroke: COLORS.borderStrong, strokeWidth: 2, strokeDasharray: '2 3' };
+  const dottedLine = {
+    y1: height / 2,
+    y2: height / 2,
+    stroke: COLORS.borderStrong,
+    strokeWidth: 2,
+    strokeDasharray: '2 3',
+  };
   const firstBarIndex = barCount - levels.length;
 
   return (
-    <View aria-hidden style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      aria-hidden
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Line x1={0} x2={Math.max(firstBarIndex, 0) * BAR_PITCH} {...dottedLine} />
         <Line x1={playheadX} x2={width} {...dottedLine} />
-        <Path d={buildBarsPath(levels, height * 0.9, firstBarIndex)} transform={`translate(0 ${height * 0.05})`} stroke={COLORS.text} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
-        <Line x1={playheadX} x2={playheadX} y1={0} y2={height} stroke={isRecording ? COLORS.error : COLORS.textTertiary} strokeWidth={2} />
+        <Path
+          d={buildBarsPath(levels, height * 0.9, firstBarIndex)}
+          transform={`translate(0 ${height * 0.05})`}
+          stroke={COLORS.text}
+          strokeWidth={BAR_WIDTH}
+          strokeLinecap="round"
+        />
+        <Line
+          x1={playheadX}
+          x2={playheadX}
+          y1={0}
+          y2={height}
+          stroke={isRecording ? COLORS.error : COLORS.textTertiary}
+          strokeWidth={2}
+        />
       </Svg>
     </View>
   );

@@ -24,7 +24,11 @@ export function LoopButton({ asset }: { asset: MediaAsset }): ReactElement {
   }
 
   return (
-    <Touchable label={t(`player.loopAction.${status}`)} style={styles.button} onPress={handlePress}>
+    <Touchable
+      label={t(`player.loopAction.${status}`)}
+      style={styles.button}
+      onPress={handlePress}
+    >
       <Repeat size={SIZES.icon} color={status === 'off' ? COLORS.text : COLORS.accent} />
       {status !== 'off' && (
         <Text variant="caption" tone="accent" allowFontScaling={false}>
@@ -36,5 +40,10 @@ export function LoopButton({ asset }: { asset: MediaAsset }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -15,7 +15,13 @@ import { Scrubber } from './Scrubber';
 /** An upload does not keep the track from playing, so it is not shown here. */
 const PLAYABLE_STATES = ['done', 'local', 'uploading', 'uploadFailed'];
 
-export function MiniPlayer({ asset, ownerName }: { asset: MediaAsset; ownerName?: string }): ReactElement {
+export function MiniPlayer({
+  asset,
+  ownerName,
+}: {
+  asset: MediaAsset;
+  ownerName?: string;
+}): ReactElement {
   const isPlayable = PLAYABLE_STATES.includes(useMediaStatus(asset).state);
   return (
     <GlassSurface style={styles.pill}>
@@ -38,6 +44,11 @@ export function MiniPlayer({ asset, ownerName }: { asset: MediaAsset; ownerName?
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: SIZES.tabBar, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  pill: {
+    minHeight: SIZES.tabBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
   center: { flex: 1, marginHorizontal: SPACING.md },
 });

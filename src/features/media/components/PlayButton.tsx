@@ -18,7 +18,11 @@ interface PlayButtonProps {
   name?: string;
 }
 
-export function PlayButton({ asset, size, name = asset.name }: PlayButtonProps): ReactElement {
+export function PlayButton({
+  asset,
+  size,
+  name = asset.name,
+}: PlayButtonProps): ReactElement {
   const { t } = useTranslation('media');
   const player = getPlayer(useSession());
   const status = usePlayback(asset, (playback) => playback.status);

@@ -7,7 +7,9 @@ import { formatDuration } from '@/lib/media';
 import { usePlayback } from '../hooks/usePlayback';
 
 export function PlaybackTime({ asset }: { asset: MediaAsset }): ReactElement {
-  const time = usePlayback(asset, ({ positionSeconds }) => formatDuration(positionSeconds));
+  const time = usePlayback(asset, ({ positionSeconds }) =>
+    formatDuration(positionSeconds)
+  );
   return (
     <Text variant="small" tone="secondary" isTabular>
       {time}

@@ -16,7 +16,11 @@ interface RecordSheetProps extends SheetControlProps {
   onRecorded: (file: MediaFile) => void;
 }
 
-function RecordSheetContent({ hint, onRecorded, onClose }: Pick<RecordSheetProps, 'hint' | 'onRecorded' | 'onClose'>): ReactElement {
+function RecordSheetContent({
+  hint,
+  onRecorded,
+  onClose,
+}: Pick<RecordSheetProps, 'hint' | 'onRecorded' | 'onClose'>): ReactElement {
   const controls = useRecorder({
     startsOnMount: true,
     onRecorded: (file) => {
@@ -32,10 +36,18 @@ function RecordSheetContent({ hint, onRecorded, onClose }: Pick<RecordSheetProps
 }
 
 /** Records from the moment it opens. Swiping it away saves the recording, as Stop does. */
-export function RecordSheet({ hint, onRecorded, ...sheetProps }: RecordSheetProps): ReactElement {
+export function RecordSheet({
+  hint,
+  onRecorded,
+  ...sheetProps
+}: RecordSheetProps): ReactElement {
   return (
     <Sheet isHeaderCompact {...sheetProps}>
-      <RecordSheetContent hint={hint} onRecorded={onRecorded} onClose={sheetProps.onClose} />
+      <RecordSheetContent
+        hint={hint}
+        onRecorded={onRecorded}
+        onClose={sheetProps.onClose}
+      />
     </Sheet>
   );
 }

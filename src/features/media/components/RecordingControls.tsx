@@ -17,7 +17,10 @@ interface RecordingControlsProps {
   onDiscarded?: () => void;
 }
 
-export function RecordingControls({ controls: { status, recorder, start }, onDiscarded }: RecordingControlsProps): ReactElement {
+export function RecordingControls({
+  controls: { status, recorder, start },
+  onDiscarded,
+}: RecordingControlsProps): ReactElement {
   const { t } = useTranslation('media');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isActive = status === 'recording' || status === 'paused';
@@ -31,7 +34,13 @@ export function RecordingControls({ controls: { status, recorder, start }, onDis
   return (
     <View>
       <View style={styles.row}>
-        <IconButton icon={Trash} size={SIDE_BUTTON_SIZE} label={t('recorder.discard')} isDisabled={!isActive} onPress={requestDiscard} />
+        <IconButton
+          icon={Trash}
+          size={SIDE_BUTTON_SIZE}
+          label={t('recorder.discard')}
+          isDisabled={!isActive}
+          onPress={requestDiscard}
+        />
         <Touchable
           label={t(isActive ? 'recorder.stop' : 'recorder.start')}
           isDisabled={status === 'starting' || status === 'saving'}
@@ -64,7 +73,12 @@ export function RecordingControls({ controls: { status, recorder, start }, onDis
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxl,
+  },
   mainButton: {
     width: 88,
     height: 88,
@@ -74,6 +88,16 @@ const styles = StyleSheet.create({
     borderColor: COLORS.text,
     borderRadius: RADII.full,
   },
-  stopSymbol: { width: 34, height: 34, borderRadius: RADII.sm, backgroundColor: COLORS.error },
-  recordSymbol: { width: 70, height: 70, borderRadius: RADII.full, backgroundColor: COLORS.error },
+  stopSymbol: {
+    width: 34,
+    height: 34,
+    borderRadius: RADII.sm,
+    backgroundColor: COLORS.error,
+  },
+  recordSymbol: {
+    width: 70,
+    height: 70,
+    borderRadius: RADII.full,
+    backgroundColor: COLORS.error,
+  },
 });

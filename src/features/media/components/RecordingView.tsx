@@ -23,9 +23,13 @@ const COUNTDOWN_SECONDS = 60;
 function RecordingMeter({ recorder }: { recorder: Recorder }): ReactElement {
   const { t } = useTranslation('media');
   const state = useStore(recorder.store);
-  const { elapsedSeconds, recentLevels } = 'elapsedSeconds' in state ? state : { elapsedSeconds: 0, recentLevels: [] };
+  const { elapsedSeconds, recentLevels } =
+    'elapsedSeconds' in state ? state : { elapsedSeconds: 0, recentLevels: [] };
   const isRecording = state.status === 'recording';
-  const remainingSeconds = Math.max(Math.ceil(LIMITS.recordingSeconds - elapsedSeconds), 0);
+  const remainingSeconds = Math.max(
+    Math.ceil(LIMITS.recordingSeconds - elapsedSeconds),
+    0
+  );
   const isNearLimit = remainingSeconds <= COUNTDOWN_SECONDS;
 
   return (
@@ -37,7 +41,13 @@ function RecordingMeter({ recorder }: { recorder: Recorder }): ReactElement {
             {t(`recorder.status.${state.status}`)}
           </Text>
         </View>
-        <Text role="timer" weight="bold" isTabular maxFontSizeMultiplier={1.2} style={styles.timer}>
+        <Text
+          role="timer"
+          weight="bold"
+          isTabular
+          maxFontSizeMultiplier={1.2}
+          style={styles.timer}
+        >
           {formatDuration(elapsedSeconds)}
         </Text>
         {state.status === 'failed' ? (
@@ -67,15 +77,28 @@ interface RecordingViewProps {
 }
 
 /** Fills its parent, and keeps the screen on: locking the phone would end the recording. */
-export function RecordingView({ controls, hint, permissionAlternatives, onDiscarded }: RecordingViewProps): ReactElement {
+export function RecordingView({
+  controls,
+  hint,
+  permissionAlternatives,
+  onDiscarded,
+}: RecordingViewProps): ReactElement {
   const { t } = useTranslation('media');
   const { openSystemSettings } = useDependencies();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (controls.status === 'permissionDenied') {
     return (
-      <EmptyState icon={MicOff} title={t('permission.title')} message={t('permission.message')}>
-        <Button role="link" label={t('permission.openSettings')} onPress={() => void openSystemSettings()} />
+      <EmptyState
+        icon={MicOff}
+        title={t('permission.title')}
+        message={t('permission.message')}
+      >
+        <Button
+          role="link"
+          label={t('permission.openSettings')}
+          onPress={() => void openSystemSettings()}
+        />
         {permissionAlternatives}
       </EmptyState>
     );

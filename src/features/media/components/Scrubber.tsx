@@ -18,7 +18,11 @@ export const SKIP_SECONDS = 5;
 /** A drag scrubs once it is this far sideways, so that vertical drags still scroll. */
 const DRAG_THRESHOLD = 6;
 
-function getLoopStyle(loop: Exclude<Loop, { status: 'off' }>, positionSeconds: number, durationSeconds: number): ViewStyle {
+function getLoopStyle(
+  loop: Exclude<Loop, { status: 'off' }>,
+  positionSeconds: number,
+  durationSeconds: number
+): ViewStyle {
   const endSeconds = loop.status === 'on' ? loop.endSeconds : positionSeconds;
   return {
     left: `${(Math.min(loop.startSeconds, endSeconds) / durationSeconds) * 100}%`,
@@ -27,16 +31,26 @@ function getLoopStyle(loop: Exclude<Loop, { status: 'off' }>, positionSeconds: n
 }
 
 /** The waveform as a slider: a tap or a drag seeks. It also draws the loop. */
-export function Scrubber({ asset, height }: { asset: MediaAsset; height: number }): ReactElement {
+export function Scrubber({
+  asset,
+  height,
+}: {
+  asset: MediaAsset;
+  height: number;
+}): ReactElement {
   const { t } = useTranslation('media');
   const player = getPlayer(useSession());
   const { positionSeconds, loop } = usePlayback(asset, (playback) => playback);
   const [width, setWidth] = useState(1);
   const durationSeconds = asset.durationSeconds || 1;
 
-  const seekToTouch = ({ x }: { x: number }): void => player.seek(asset, clamp(x / width, 0, 1) * durationSeconds);
+  const seekToTouch = ({ x }: { x: number }): void =>
+    player.seek(asset, clamp(x / width, 0, 1) * durationSeconds);
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]).onUpdate(seekToTouch),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(seekToTouch),
     Gesture.Tap().runOnJS(true).onStart(seekToTouch)
   );
 
@@ -50,17 +64,33 @@ export function Scrubber({ asset, height }: { asset: MediaAsset; height: number 
         aria-valuemin={0}
         aria-valuemax={Math.ceil(durationSeconds)}
         aria-valuenow={Math.floor(positionSeconds)}
-        aria-valuetext={t('player.positionValue', { position: formatDuration(positionSeconds), duration: formatDuration(durationSeconds) })}
+        aria-valuetext={t('player.positionValue', {
+          position: formatDuration(positionSeconds),
+          duration: formatDuration(durationSeconds),
+        })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          player.skip(asset, nativeEvent.actionName === 'increment' ? SKIP_SECONDS : -SKIP_SECONDS)
+          player.skip(
+            asset,
+            nativeEvent.actionName === 'increment' ? SKIP_SECONDS : -SKIP_SECONDS
+          )
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.target}
       >
-        <Waveform levels={asset.waveform} progress={positionSeconds / durationSeconds} height={height} />
+        <Waveform
+          levels={asset.waveform}
+          progress={positionSeconds / durationSeconds}
+          height={height}
+        />
         {loop.status !== 'off' && (
-          <View style={[styles.loop, { height: height + 6 }, getLoopStyle(loop, positionSeconds, durationSeconds)]} />
+          <View
+            style={[
+              styles.loop,
+              { height: height + 6 },
+              getLoopStyle(loop, positionSeconds, durationSeconds),
+            ]}
+          />
         )}
       </View>
     </GestureDetector>

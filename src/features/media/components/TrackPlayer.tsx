@@ -42,14 +42,34 @@ export function TrackPlayer({ asset, name }: TrackPlayerProps): ReactElement {
         </Text>
       </View>
       <View style={styles.row}>
-        <Touchable label={t('player.speedValue', { rate: currentRate })} style={styles.rate} onPress={() => setIsRateSheetOpen(true)}>
-          <Text variant="control" tone={currentRate === 1 ? 'primary' : 'accent'} maxFontSizeMultiplier={1.2}>
+        <Touchable
+          label={t('player.speedValue', { rate: currentRate })}
+          style={styles.rate}
+          onPress={() => setIsRateSheetOpen(true)}
+        >
+          <Text
+            variant="control"
+            tone={currentRate === 1 ? 'primary' : 'accent'}
+            maxFontSizeMultiplier={1.2}
+          >
             {t('player.rate', { rate: currentRate })}
           </Text>
         </Touchable>
-        <IconButton variant="ghost" tone="primary" icon={RotateCcw} label={t('player.skipBack', { seconds: SKIP_SECONDS })} onPress={() => player.skip(asset, -SKIP_SECONDS)} />
+        <IconButton
+          variant="ghost"
+          tone="primary"
+          icon={RotateCcw}
+          label={t('player.skipBack', { seconds: SKIP_SECONDS })}
+          onPress={() => player.skip(asset, -SKIP_SECONDS)}
+        />
         <PlayButton asset={asset} name={name} size={60} />
-        <IconButton variant="ghost" tone="primary" icon={RotateCw} label={t('player.skipForward', { seconds: SKIP_SECONDS })} onPress={() => player.skip(asset, SKIP_SECONDS)} />
+        <IconButton
+          variant="ghost"
+          tone="primary"
+          icon={RotateCw}
+          label={t('player.skipForward', { seconds: SKIP_SECONDS })}
+          onPress={() => player.skip(asset, SKIP_SECONDS)}
+        />
         <LoopButton asset={asset} />
       </View>
       <ActionSheet
@@ -69,5 +89,10 @@ export function TrackPlayer({ asset, name }: TrackPlayerProps): ReactElement {
 const styles = StyleSheet.create({
   player: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  rate: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  rate: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

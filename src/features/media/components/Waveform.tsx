@@ -17,23 +17,47 @@ interface WaveformProps {
   color?: string;
 }
 
-export function Waveform({ levels, progress, height, color = COLORS.text }: WaveformProps): ReactElement {
+export function Waveform({
+  levels,
+  progress,
+  height,
+  color = COLORS.text,
+}: WaveformProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const bars = useMemo(() => levels && resampleLevels(levels, Math.floor(width / BAR_PITCH)), [levels, width]);
+  const bars = useMemo(
+    () => levels && resampleLevels(levels, Math.floor(width / BAR_PITCH)),
+    [levels, width]
+  );
   const fraction = clamp(progress, 0, 1);
   const playedCount = Math.round(fraction * (bars?.length ?? 0));
   const unplayedColor = withOpacity(color, 0.28);
 
   return (
-    <View aria-hidden style={[styles.container, { height }]} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      style={[styles.container, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {bars ? (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          <Path d={buildBarsPath(bars.slice(0, playedCount), height)} stroke={color} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
-          <Path d={buildBarsPath(bars.slice(playedCount), height, playedCount)} stroke={unplayedColor} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
+          <Path
+            d={buildBarsPath(bars.slice(0, playedCount), height)}
+            stroke={color}
+            strokeWidth={BAR_WIDTH}
+            strokeLinecap="round"
+          />
+          <Path
+            d={buildBarsPath(bars.slice(playedCount), height, playedCount)}
+            stroke={unplayedColor}
+            strokeWidth={BAR_WIDTH}
+            strokeLinecap="round"
+          />
         </Svg>
       ) : (
         <View style={[styles.bar, { backgroundColor: unplayedColor }]}>
-          <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: color }]} />
+          <View
+            style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: color }]}
+          />
         </View>
       )}
     </View>

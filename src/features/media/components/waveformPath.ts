@@ -5,7 +5,11 @@ export const BAR_WIDTH = 2.5;
 export const BAR_PITCH = 4.5;
 
 /** One vertical stroke per level, to draw with round caps. Silence is a dot. */
-export function buildBarsPath(levels: readonly number[], height: number, firstBarIndex = 0): string {
+export function buildBarsPath(
+  levels: readonly number[],
+  height: number,
+  firstBarIndex = 0
+): string {
   return levels
     .map((level, index) => {
       const length = Math.max((level / MAX_WAVEFORM_LEVEL) * (height - BAR_WIDTH), 0.5);

@@ -3,11 +3,19 @@ import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useIsProjectOnServer } from '@/features/project';
-import { overlayQueuedWrites, useLiveQuery, useOwnDocuments, type Loadable } from '@/lib/queries';
+import {
+  overlayQueuedWrites,
+  useLiveQuery,
+  useOwnDocuments,
+  type Loadable,
+} from '@/lib/queries';
 import { usePendingPayloads } from '@/lib/session';
 
 import { defineSharedAssetsQuery, PRIVATE_ASSETS } from '../services/assetCollections';
-import { createMediaAssetMutation, renameMediaAssetMutation } from '../services/sharedAssets';
+import {
+  createMediaAssetMutation,
+  renameMediaAssetMutation,
+} from '../services/sharedAssets';
 
 /** The user's private assets, in no particular order. */
 export function usePrivateAssets(): Loadable<MediaAsset[]> {
@@ -22,15 +30,22 @@ export function useSharedAssets(projectId: string): Loadable<MediaAsset[]> {
   const renames = usePendingPayloads(renameMediaAssetMutation);
 
   return useMemo(() => {
-    const queuedAssets = allCreations.map(({ asset }) => asset).filter((asset) => asset.projectId === projectId);
+    const queuedAssets = allCreations
+      .map(({ asset }) => asset)
+      .filter((asset) => asset.projectId === projectId);
     const nameByAssetId = new Map(
-      renames.filter((rename) => rename.projectId === projectId).map(({ assetId, name }) => [assetId, name])
+      renames
+        .filter((rename) => rename.projectId === projectId)
+        .map(({ assetId, name }) => [assetId, name])
     );
-    return overlayQueuedWrites(stored, queuedAssets.length + nameByAssetId.size, (storedAssets) =>
-      uniqBy([...storedAssets, ...queuedAssets], ({ id }) => id).map((asset) => ({
-        ...asset,
-        name: nameByAssetId.get(asset.id) ?? asset.name,
-      }))
+    return overlayQueuedWrites(
+      stored,
+      queuedAssets.length + nameByAssetId.size,
+      (storedAssets) =>
+        uniqBy([...storedAssets, ...queuedAssets], ({ id }) => id).map((asset) => ({
+          ...asset,
+          name: nameByAssetId.get(asset.id) ?? asset.name,
+        }))
     );
   }, [allCreations, projectId, renames, stored]);
 }

@@ -4,7 +4,12 @@ import { useStore } from 'zustand';
 
 import { useIsOnline, useSession } from '@/lib/session';
 
-import { ensureLocalCopy, getLocalCopyStore, lookUpLocalCopy, type LocalCopy } from '../services/localMedia';
+import {
+  ensureLocalCopy,
+  getLocalCopyStore,
+  lookUpLocalCopy,
+  type LocalCopy,
+} from '../services/localMedia';
 
 /** Returns `undefined` until the file has been looked up. It downloads nothing. */
 export function useLocalCopy({ id, mime }: MediaAsset): LocalCopy | undefined {

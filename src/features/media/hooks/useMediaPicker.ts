@@ -7,13 +7,16 @@ import { useSession } from '@/lib/session';
 
 import { pickAudio, pickImage } from '../services/importMedia';
 
-interface MediaPicker {
+export interface MediaPicker {
   openPicker: () => void;
   isImporting: boolean;
 }
 
 /** Opens the system picker and validates the file. A refused file is explained in a toast. */
-export function useMediaPicker(kind: MediaKind, onPicked: (file: MediaFile) => void): MediaPicker {
+export function useMediaPicker(
+  kind: MediaKind,
+  onPicked: (file: MediaFile) => void
+): MediaPicker {
   const { t } = useTranslation('media');
   const session = useSession();
   const { mutate, isPending } = useMutation({

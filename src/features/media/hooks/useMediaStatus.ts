@@ -20,16 +20,20 @@ export function useMediaStatus(asset: MediaAsset): MediaStatus {
   const isOnline = useIsOnline();
   const uploadQueue = getUploadQueue(session);
   const upload = useStore(uploadQueue.store, (uploads) => uploads[asset.id]?.status);
-  const isQueued = usePendingPayloads(createMediaAssetMutation).some((creation) => creation.asset.id === asset.id);
+  const isQueued = usePendingPayloads(createMediaAssetMutation).some(
+    (creation) => creation.asset.id === asset.id
+  );
   const isUnplayable = usePlayback(asset, ({ status }) => status === 'unplayable');
   const localCopy = useLocalCopy(asset);
 
-  if (upload?.state === 'failed') return { state: 'uploadFailed', retry: () => uploadQueue.retry(asset.id) };
+  if (upload?.state === 'failed')
+    return { state: 'uploadFailed', retry: () => uploadQueue.retry(asset.id) };
   if (upload) return upload;
   if (isQueued) return { state: 'local' };
   if (isUnplayable) return { state: 'unplayable' };
   if (!localCopy || localCopy.status === 'ready') return { state: 'done' };
-  if (localCopy.status === 'downloading') return { state: 'downloading', progress: localCopy.progress };
+  if (localCopy.status === 'downloading')
+    return { state: 'downloading', progress: localCopy.progress };
   if (asset.uploadState !== 'done') return { state: 'notUploaded' };
   if (!isOnline) return { state: 'offline' };
   if (localCopy.status === 'downloadFailed') {

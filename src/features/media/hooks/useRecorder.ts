@@ -25,25 +25,37 @@ export interface RecorderControls {
 }
 
 /** Unmounting, backgrounding, a call and the time limit all save what was recorded. */
-export function useRecorder({ onRecorded, startsOnMount = false }: RecorderOptions): RecorderControls {
+export function useRecorder({
+  onRecorded,
+  startsOnMount = false,
+}: RecorderOptions): RecorderControls {
   const session = useSession();
   const nativeRecorder = use(NativeRecorderContext);
   if (!nativeRecorder) {
     throw new Error('useRecorder was called outside MediaProvider');
   }
-  const recorder = useMemo(() => new Recorder(session, nativeRecorder), [nativeRecorder, session]);
+  const recorder = useMemo(
+    () => new Recorder(session, nativeRecorder),
+    [nativeRecorder, session]
+  );
   const status = useStore(recorder.store, (state) => state.status);
 
   function start(): void {
     const now = Date.now();
     playHaptic('impact');
     void recorder.start({
-      name: i18n.t('defaultName.recording', { ns: 'media', date: formatDate(now), time: formatTime(now) }),
+      name: i18n.t('defaultName.recording', {
+        ns: 'media',
+        date: formatDate(now),
+        time: formatTime(now),
+      }),
       onRecorded: (file, stopReason) => {
         onRecorded(file, stopReason);
         playHaptic('success');
         if (stopReason !== 'user') {
-          showToast({ message: i18n.t(`recorder.stopped.${stopReason}`, { ns: 'media' }) });
+          showToast({
+            message: i18n.t(`recorder.stopped.${stopReason}`, { ns: 'media' }),
+          });
         }
       },
     });
@@ -73,7 +85,10 @@ export function useRecordingRecovery(onRecovered: (file: MediaFile) => void): vo
     recoverRecordings(session, (file) => handleRecovered(file)).then(
       (discardedCount) => {
         if (discardedCount > 0) {
-          showToast({ message: i18n.t('recorder.notRecovered', { ns: 'media' }), tone: 'error' });
+          showToast({
+            message: i18n.t('recorder.notRecovered', { ns: 'media' }),
+            tone: 'error',
+          });
         }
       },
       (error: unknown) => console.warn('recordings are kept for the next recovery', error)

@@ -19,7 +19,12 @@ export interface Playback {
   loop: Loop;
 }
 
-export const INITIAL_PLAYBACK: Playback = { status: 'paused', positionSeconds: 0, rate: 1, loop: { status: 'off' } };
+export const INITIAL_PLAYBACK: Playback = {
+  status: 'paused',
+  positionSeconds: 0,
+  rate: 1,
+  loop: { status: 'off' },
+};
 
 interface LoadedTrack {
   assetId: string;
@@ -40,7 +45,8 @@ class MediaPlayer {
   async play(asset: MediaAsset): Promise<void> {
     this.pause();
     this.update(asset.id, { status: 'loading' });
-    const isStillRequested = (): boolean => this.getPlayback(asset.id).status === 'loading';
+    const isStillRequested = (): boolean =>
+      this.getPlayback(asset.id).status === 'loading';
     try {
       const localCopy = await ensureLocalCopy(this.session, asset);
       if (localCopy.status === 'ready' && isStillRequested()) {
@@ -123,7 +129,9 @@ class MediaPlayer {
       this.unload();
       const player = createAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
       const track = { assetId, player, pendingSeekCount: 0 };
-      player.addListener('playbackStatusUpdate', (status) => this.handleStatus(track, status));
+      player.addListener('playbackStatusUpdate', (status) =>
+        this.handleStatus(track, status)
+      );
       this.track = track;
       if (positionSeconds > 0) {
         void this.moveTo(assetId, positionSeconds);
@@ -150,7 +158,10 @@ class MediaPlayer {
 
     const playback = this.getPlayback(assetId);
     const { loop } = playback;
-    if (loop.status === 'on' && (status.didJustFinish || status.currentTime >= loop.endSeconds)) {
+    if (
+      loop.status === 'on' &&
+      (status.didJustFinish || status.currentTime >= loop.endSeconds)
+    ) {
       void this.moveTo(assetId, loop.startSeconds);
       if (status.didJustFinish) {
         player.play();
@@ -160,8 +171,12 @@ class MediaPlayer {
       this.update(assetId, { positionSeconds: 0 });
     } else if (status.isLoaded && playback.status !== 'loading') {
       // The system also pauses and resumes, as for a call or unplugged headphones.
-      const isPlaying = player.playing || (status.isBuffering && playback.status === 'playing');
-      this.update(assetId, { status: isPlaying ? 'playing' : 'paused', positionSeconds: status.currentTime });
+      const isPlaying =
+        player.playing || (status.isBuffering && playback.status === 'playing');
+      this.update(assetId, {
+        status: isPlaying ? 'playing' : 'paused',
+        positionSeconds: status.currentTime,
+      });
     }
   }
 

@@ -1,4 +1,9 @@
-import { buildWaveform, convertDecibelsToLevel, LIMITS, type MediaFile } from '@couplet/domain';
+import {
+  buildWaveform,
+  convertDecibelsToLevel,
+  LIMITS,
+  type MediaFile,
+} from '@couplet/domain';
 import {
   getRecordingPermissionsAsync,
   RecordingPresets,
@@ -13,7 +18,13 @@ import type { Session } from '@/lib/session';
 
 import { getPlayer } from './MediaPlayer';
 import { setAudioMode } from './nativeAudio';
-import { discardRecording, removeJournalEntry, storeRecording, writeJournalEntry, type JournalEntry } from './recordingJournal';
+import {
+  discardRecording,
+  removeJournalEntry,
+  storeRecording,
+  writeJournalEntry,
+  type JournalEntry,
+} from './recordingJournal';
 
 const POLL_INTERVAL_MS = 80;
 /** Enough for the live waveform on the widest phone. */
@@ -30,7 +41,11 @@ export const RECORDING_OPTIONS: RecordingOptions = {
 
 export type RecorderState =
   | { status: 'idle' | 'starting' | 'permissionDenied' }
-  | { status: 'recording' | 'paused' | 'saving'; elapsedSeconds: number; recentLevels: number[] }
+  | {
+      status: 'recording' | 'paused' | 'saving';
+      elapsedSeconds: number;
+      recentLevels: number[];
+    }
   | { status: 'failed'; reason: 'empty' | 'microphoneUnavailable' | 'notSaved' };
 
 export type StopReason = 'user' | 'timeLimit' | 'interruption';
@@ -107,7 +122,10 @@ export class Recorder {
         await discardRecording(this.session, entry);
         return { status: 'failed', reason: 'empty' };
       }
-      onRecorded({ ...file, durationSeconds: elapsedSeconds, waveform: buildWaveform(levels) }, stopReason);
+      onRecorded(
+        { ...file, durationSeconds: elapsedSeconds, waveform: buildWaveform(levels) },
+        stopReason
+      );
       removeJournalEntry(this.session, entry.id);
       return { status: 'idle' };
     });
@@ -130,7 +148,10 @@ export class Recorder {
 
   /** Notices a permission that the user granted in the system settings. */
   async handleForeground(): Promise<void> {
-    if (this.hasStatus('permissionDenied') && (await getRecordingPermissionsAsync()).granted) {
+    if (
+      this.hasStatus('permissionDenied') &&
+      (await getRecordingPermissionsAsync()).granted
+    ) {
       this.setState({ status: 'idle' });
     }
   }
@@ -144,7 +165,11 @@ export class Recorder {
     await this.nativeRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
     const isCancelled = !this.hasStatus('starting');
 
-    const entry = { id: randomUUID(), name: request.name, recorderFileName: getRecorderFileName(this.nativeRecorder.uri) };
+    const entry = {
+      id: randomUUID(),
+      name: request.name,
+      recorderFileName: getRecorderFileName(this.nativeRecorder.uri),
+    };
     writeJournalEntry(this.session, entry);
     try {
       this.nativeRecorder.record();
@@ -191,7 +216,9 @@ export class Recorder {
   }
 
   /** After a failure the journal entry stays, so the next start of the app recovers the file. */
-  private async endRecording(handleFile: (recording: ActiveRecording) => Promise<RecorderState>): Promise<void> {
+  private async endRecording(
+    handleFile: (recording: ActiveRecording) => Promise<RecorderState>
+  ): Promise<void> {
     const { recording } = this;
     if (!recording) {
       return;
@@ -211,8 +238,15 @@ export class Recorder {
     }
   }
 
-  private publishProgress(status: 'recording' | 'paused' | 'saving', { elapsedSeconds, levels }: ActiveRecording): void {
-    this.setState({ status, elapsedSeconds, recentLevels: levels.slice(-RECENT_LEVEL_COUNT) });
+  private publishProgress(
+    status: 'recording' | 'paused' | 'saving',
+    { elapsedSeconds, levels }: ActiveRecording
+  ): void {
+    this.setState({
+      status,
+      elapsedSeconds,
+      recentLevels: levels.slice(-RECENT_LEVEL_COUNT),
+    });
   }
 
   private hasStatus(status: RecorderState['status']): boolean {

@@ -20,7 +20,10 @@ export interface Upload {
   status: UploadStatus;
 }
 
-type UploadFunction = (asset: MediaAsset, options: Required<TransferOptions>) => Promise<void>;
+type UploadFunction = (
+  asset: MediaAsset,
+  options: Required<TransferOptions>
+) => Promise<void>;
 
 /** Keeps each upload in storage until it succeeds or is cancelled. Starts paused. */
 export class UploadQueue {
@@ -107,7 +110,10 @@ export class UploadQueue {
     } catch (error) {
       const isCancelled = !this.store.getState()[asset.id];
       if (!isCancelled) {
-        this.setStatus(asset, this.isPaused ? { state: 'local' } : { state: 'failed', error });
+        this.setStatus(
+          asset,
+          this.isPaused ? { state: 'local' } : { state: 'failed', error }
+        );
       }
     }
     this.controllerByAssetId.delete(asset.id);

@@ -1,6 +1,12 @@
 import { COLLECTIONS, type MediaAsset } from '@couplet/domain';
 
-import { defineLiveCollection, defineOwnCollection, readOwnDocuments, saveOwnDocument, type LiveQuery } from '@/lib/queries';
+import {
+  defineLiveCollection,
+  defineOwnCollection,
+  readOwnDocuments,
+  saveOwnDocument,
+  type LiveQuery,
+} from '@/lib/queries';
 import type { Session } from '@/lib/session';
 
 export const PRIVATE_ASSETS = defineOwnCollection({
@@ -12,7 +18,10 @@ export function defineSharedAssetsQuery(projectId: string): LiveQuery<MediaAsset
   return defineLiveCollection(COLLECTIONS.sharedMediaAssets(projectId));
 }
 
-export function readPrivateAsset(session: Session, assetId: string): MediaAsset | undefined {
+export function readPrivateAsset(
+  session: Session,
+  assetId: string
+): MediaAsset | undefined {
   return readOwnDocuments(session, PRIVATE_ASSETS).find(({ id }) => id === assetId);
 }
 

@@ -33,7 +33,9 @@ export type ImportResult =
   /** `message` is in the user's words. */
   | { status: 'refused'; message: string };
 
-function refuseFile(reason: 'empty' | 'unsupportedAudio' | 'unplayable' | 'unreadableImage'): ImportResult {
+function refuseFile(
+  reason: 'empty' | 'unsupportedAudio' | 'unplayable' | 'unreadableImage'
+): ImportResult {
   return { status: 'refused', message: i18n.t(`import.${reason}`, { ns: 'media' }) };
 }
 
@@ -41,14 +43,21 @@ function refuseFile(reason: 'empty' | 'unsupportedAudio' | 'unplayable' | 'unrea
 function checkByteCount(kind: MediaKind, byteCount: number): ImportResult | null {
   const limit = MAX_BYTE_COUNT_BY_KIND[kind];
   if (byteCount > limit) {
-    const message = i18n.t(`import.tooLarge.${kind}`, { ns: 'media', size: formatByteCount(byteCount), limit: formatByteCount(limit) });
+    const message = i18n.t(`import.tooLarge.${kind}`, {
+      ns: 'media',
+      size: formatByteCount(byteCount),
+      limit: formatByteCount(limit),
+    });
     return { status: 'refused', message };
   }
   return byteCount === 0 ? refuseFile('empty') : null;
 }
 
 /** Uncompressed audio is measured here, so that AIFF is accepted where the phone cannot play it. */
-async function measureAudio(uri: string, source: ByteSource): Promise<AudioMeasurement | null> {
+async function measureAudio(
+  uri: string,
+  source: ByteSource
+): Promise<AudioMeasurement | null> {
   const pcmMeasurement = await measurePcmAudio(source);
   if (pcmMeasurement) {
     return pcmMeasurement;
@@ -65,7 +74,10 @@ async function measureAudio(uri: string, source: ByteSource): Promise<AudioMeasu
 }
 
 /** Validates a picked file and moves it among the account's media. */
-export async function importAudio(session: Session, picked: { uri: string; name: string }): Promise<ImportResult> {
+export async function importAudio(
+  session: Session,
+  picked: { uri: string; name: string }
+): Promise<ImportResult> {
   const { localFiles } = session.dependencies;
   const { byteCount, readBytes } = await localFiles.openFile(picked.uri);
   const sizeRefusal = checkByteCount('audio', byteCount);
@@ -85,19 +97,34 @@ export async function importAudio(session: Session, picked: { uri: string; name:
     await removeLocalCopy(session, identity);
     return refuseFile('unplayable');
   }
-  const name = deriveMediaName(picked.name) || i18n.t('defaultName.audio', { ns: 'media' });
+  const name =
+    deriveMediaName(picked.name) || i18n.t('defaultName.audio', { ns: 'media' });
   return {
     status: 'imported',
-    file: { ...identity, ...measurement, name, byteCount, origin: 'imported', aspectRatio: null },
+    file: {
+      ...identity,
+      ...measurement,
+      name,
+      byteCount,
+      origin: 'imported',
+      aspectRatio: null,
+    },
   };
 }
 
 /** Encoding the decoded pixels drops all metadata, the location included, and converts HEIC. */
-async function encodeImage({ uri, width, height }: ImagePickerAsset, format: SaveFormat): Promise<ImageResult | null> {
+async function encodeImage(
+  { uri, width, height }: ImagePickerAsset,
+  format: SaveFormat
+): Promise<ImageResult | null> {
   try {
     const context = ImageManipulator.manipulate(uri);
     if (Math.max(width, height) > MAX_IMAGE_EDGE_PIXELS) {
-      context.resize(width > height ? { width: MAX_IMAGE_EDGE_PIXELS } : { height: MAX_IMAGE_EDGE_PIXELS });
+      context.resize(
+        width > height
+          ? { width: MAX_IMAGE_EDGE_PIXELS }
+          : { height: MAX_IMAGE_EDGE_PIXELS }
+      );
     }
     const image = await context.renderAsync();
     return await image.saveAsync({ format, compress: JPEG_QUALITY });
@@ -107,9 +134,15 @@ async function encodeImage({ uri, width, height }: ImagePickerAsset, format: Sav
   }
 }
 
-async function importImage(session: Session, picked: ImagePickerAsset): Promise<ImportResult> {
+async function importImage(
+  session: Session,
+  picked: ImagePickerAsset
+): Promise<ImportResult> {
   const { localFiles } = session.dependencies;
-  const sizeRefusal = checkByteCount('image', (await localFiles.openFile(picked.uri)).byteCount);
+  const sizeRefusal = checkByteCount(
+    'image',
+    (await localFiles.openFile(picked.uri)).byteCount
+  );
   if (sizeRefusal) {
     return sizeRefusal;
   }

@@ -12,9 +12,13 @@ export type LocalCopy =
 type FileIdentity = Pick<MediaFile, 'id' | 'mime'>;
 
 /** By asset id. An asset has no entry until its file has been looked up. */
-export const getLocalCopyStore = defineSessionValue(() => createStore<Record<string, LocalCopy>>(() => ({})));
+export const getLocalCopyStore = defineSessionValue(() =>
+  createStore<Record<string, LocalCopy>>(() => ({}))
+);
 
-const getRunningDownloads = defineSessionValue(() => new Map<string, Promise<LocalCopy>>());
+const getRunningDownloads = defineSessionValue(
+  () => new Map<string, Promise<LocalCopy>>()
+);
 
 function getMediaDirectoryName({ uid }: Session): string {
   return `media/${uid}`;
@@ -25,23 +29,37 @@ export function getMediaFileName(session: Session, { id, mime }: FileIdentity): 
   return `${getMediaDirectoryName(session)}/${id}.${MEDIA_FORMATS[mime].extension}`;
 }
 
-function setLocalCopy(session: Session, assetId: string, localCopy: LocalCopy): LocalCopy {
+function setLocalCopy(
+  session: Session,
+  assetId: string,
+  localCopy: LocalCopy
+): LocalCopy {
   getLocalCopyStore(session).setState({ [assetId]: localCopy });
   return localCopy;
 }
 
-export function getLocalUri(session: Session, file: FileIdentity): Promise<string | null> {
+export function getLocalUri(
+  session: Session,
+  file: FileIdentity
+): Promise<string | null> {
   return session.dependencies.localFiles.getUri(getMediaFileName(session, file));
 }
 
 /** Publishes whether the file is on this phone. It makes no request. */
-export async function lookUpLocalCopy(session: Session, file: FileIdentity): Promise<LocalCopy> {
+export async function lookUpLocalCopy(
+  session: Session,
+  file: FileIdentity
+): Promise<LocalCopy> {
   const uri = await getLocalUri(session, file);
   const knownCopy = getLocalCopyStore(session).getState()[file.id];
   return setLocalCopy(
     session,
     file.id,
-    uri ? { status: 'ready', uri } : knownCopy && knownCopy.status !== 'ready' ? knownCopy : { status: 'missing' }
+    uri
+      ? { status: 'ready', uri }
+      : knownCopy && knownCopy.status !== 'ready'
+        ? knownCopy
+        : { status: 'missing' }
   );
 }
 
@@ -67,19 +85,26 @@ async function downloadMedia(session: Session, asset: MediaAsset): Promise<Local
 }
 
 /** Downloads the file unless the phone has it. Concurrent calls share one download. */
-export async function ensureLocalCopy(session: Session, asset: MediaAsset): Promise<LocalCopy> {
+export async function ensureLocalCopy(
+  session: Session,
+  asset: MediaAsset
+): Promise<LocalCopy> {
   const localCopy = await lookUpLocalCopy(session, asset);
   if (localCopy.status === 'ready') {
     return localCopy;
   }
   const downloads = getRunningDownloads(session);
   const download =
-    downloads.get(asset.id) ?? downloadMedia(session, asset).finally(() => downloads.delete(asset.id));
+    downloads.get(asset.id) ??
+    downloadMedia(session, asset).finally(() => downloads.delete(asset.id));
   downloads.set(asset.id, download);
   return download;
 }
 
-export async function removeLocalCopy(session: Session, file: FileIdentity): Promise<void> {
+export async function removeLocalCopy(
+  session: Session,
+  file: FileIdentity
+): Promise<void> {
   await session.dependencies.localFiles.removeFile(getMediaFileName(session, file));
   setLocalCopy(session, file.id, { status: 'missing' });
 }

@@ -12,7 +12,10 @@ import { createMediaAssetMutation } from './sharedAssets';
 import { getUploadQueue } from './uploads';
 
 /** Queued copies of the asset into projects need its object, so they are sent first. */
-async function flushQueuedCopies({ mutationQueue }: Session, assetId: string): Promise<void> {
+async function flushQueuedCopies(
+  { mutationQueue }: Session,
+  assetId: string
+): Promise<void> {
   const { pendingMutations } = mutationQueue.store.getState();
   const copies = selectPayloads(pendingMutations, createMediaAssetMutation).filter(
     ({ privateAssetId }) => privateAssetId === assetId
@@ -33,14 +36,21 @@ export const removePrivateMediaMutation: SessionMutation<{ assetId: string }> = 
 
 /** Works offline: the asset is saved at once and uploads when it can. */
 export function savePrivateAsset(session: Session, file: MediaFile): MediaAsset {
-  const asset = buildMediaAsset(file, { ownerId: session.uid, projectId: null, createdAt: Date.now() });
+  const asset = buildMediaAsset(file, {
+    ownerId: session.uid,
+    projectId: null,
+    createdAt: Date.now(),
+  });
   saveOwnDocument(session, PRIVATE_ASSETS, asset);
   getUploadQueue(session).enqueue(asset);
   return asset;
 }
 
 /** Works offline and cannot be undone. Copies in projects stay. */
-export async function removePrivateAsset(session: Session, assetId: string): Promise<void> {
+export async function removePrivateAsset(
+  session: Session,
+  assetId: string
+): Promise<void> {
   const asset = readPrivateAsset(session, assetId);
   getPlayer(session).unload(assetId);
   getUploadQueue(session).cancel(assetId);

@@ -28,13 +28,19 @@ export function removeJournalEntry({ storage }: Session, id: string): void {
 }
 
 /** A project refused the file. If it is a recording, the next start recovers it. */
-export function keepRefusedRecording(session: Session, { id, name, origin }: MediaFile): void {
+export function keepRefusedRecording(
+  session: Session,
+  { id, name, origin }: MediaFile
+): void {
   if (origin === 'recorded') {
     writeJournalEntry(session, { id, name, recorderFileName: null });
   }
 }
 
-export async function discardRecording(session: Session, { id, recorderFileName }: JournalEntry): Promise<void> {
+export async function discardRecording(
+  session: Session,
+  { id, recorderFileName }: JournalEntry
+): Promise<void> {
   if (recorderFileName) {
     await session.dependencies.localFiles.removeFile(recorderFileName);
   }
@@ -60,8 +66,13 @@ export async function storeRecording(
     : { ...identity, name, byteCount, origin: 'recorded', aspectRatio: null };
 }
 
-async function recoverRecording(session: Session, entry: JournalEntry): Promise<MediaFile | null> {
-  const recorderUri = entry.recorderFileName && (await session.dependencies.localFiles.getUri(entry.recorderFileName));
+async function recoverRecording(
+  session: Session,
+  entry: JournalEntry
+): Promise<MediaFile | null> {
+  const recorderUri =
+    entry.recorderFileName &&
+    (await session.dependencies.localFiles.getUri(entry.recorderFileName));
   const file = await storeRecording(session, entry, recorderUri);
   const uri = file && (await getLocalUri(session, file));
   const durationSeconds = uri && (await probeDurationSeconds(uri));
@@ -72,9 +83,14 @@ async function recoverRecording(session: Session, entry: JournalEntry): Promise<
  * Hands over each playable recording that an earlier run left, and discards the others.
  * Call it once per session. Resolves to the number of discarded recordings.
  */
-export async function recoverRecordings(session: Session, onRecovered: (file: MediaFile) => void): Promise<number> {
+export async function recoverRecordings(
+  session: Session,
+  onRecovered: (file: MediaFile) => void
+): Promise<number> {
   const { storage } = session;
-  const entries = storage.listKeys(KEY_PREFIX).flatMap((key) => storage.read<JournalEntry>(key) ?? []);
+  const entries = storage
+    .listKeys(KEY_PREFIX)
+    .flatMap((key) => storage.read<JournalEntry>(key) ?? []);
   let discardedCount = 0;
   for (const entry of entries) {
     const file = await recoverRecording(session, entry);

@@ -32,7 +32,11 @@ export const createMediaAssetMutation: SessionMutation<AssetCreation> = {
   // The mood item or main track that follows it is the change that the user made.
   countChanges: () => 0,
   send: async (session, { projectId, asset: file, privateAssetId }) => {
-    const asset = await callFunction(session, createMediaAssetCallable, { projectId, file, privateAssetId });
+    const asset = await callFunction(session, createMediaAssetCallable, {
+      projectId,
+      file,
+      privateAssetId,
+    });
     writeCachedListItem(session, defineSharedAssetsQuery(projectId), asset.id, asset);
     if (asset.uploadState !== 'done' && (await getLocalUri(session, asset))) {
       getUploadQueue(session).enqueue(asset);
@@ -51,7 +55,12 @@ export const renameMediaAssetMutation: SessionMutation<AssetRename> = {
   getUserText: ({ name }) => name,
   send: async (session, rename) => {
     const asset = await callFunction(session, renameMediaAssetCallable, rename);
-    writeCachedListItem(session, defineSharedAssetsQuery(rename.projectId), asset.id, asset);
+    writeCachedListItem(
+      session,
+      defineSharedAssetsQuery(rename.projectId),
+      asset.id,
+      asset
+    );
   },
 };
 
@@ -62,15 +71,27 @@ export function addSharedAsset(
   file: MediaFile,
   privateAssetId: string | null = null
 ): void {
-  const asset = buildMediaAsset(file, { ownerId: session.uid, projectId, createdAt: Date.now() });
-  session.mutationQueue.enqueue(createMediaAssetMutation, { projectId, asset, privateAssetId });
+  const asset = buildMediaAsset(file, {
+    ownerId: session.uid,
+    projectId,
+    createdAt: Date.now(),
+  });
+  session.mutationQueue.enqueue(createMediaAssetMutation, {
+    projectId,
+    asset,
+    privateAssetId,
+  });
 }
 
 /**
  * The copy gets its own file on this phone. It therefore plays at once, outlives the private
  * asset, and is uploaded from here when the server has no object to copy.
  */
-export async function copyAssetToProject(session: Session, privateAsset: MediaAsset, projectId: string): Promise<MediaFile> {
+export async function copyAssetToProject(
+  session: Session,
+  privateAsset: MediaAsset,
+  projectId: string
+): Promise<MediaFile> {
   const file = { ...privateAsset, id: randomUUID() };
   const uri = await getLocalUri(session, privateAsset);
   if (uri) {
@@ -85,10 +106,14 @@ export function renameSharedAsset(session: Session, rename: AssetRename): void {
 }
 
 /** Frees what this phone holds of an asset that the server has removed. */
-export async function releaseSharedAsset(session: Session, asset: MediaAsset): Promise<void> {
+export async function releaseSharedAsset(
+  session: Session,
+  asset: MediaAsset
+): Promise<void> {
   const upload = getUploadQueue(session).store.getState()[asset.id];
   // A duplicated project shares its files on this phone with the original.
-  const isNeededElsewhere = upload !== undefined && upload.asset.projectId !== asset.projectId;
+  const isNeededElsewhere =
+    upload !== undefined && upload.asset.projectId !== asset.projectId;
   if (!isNeededElsewhere) {
     getUploadQueue(session).cancel(asset.id);
     await removeLocalCopy(session, asset);

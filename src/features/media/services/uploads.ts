@@ -10,7 +10,11 @@ import { getLocalUri, removeLocalCopy } from './localMedia';
 import { keepRefusedRecording } from './recordingJournal';
 import { UploadQueue } from './UploadQueue';
 
-async function putAsset(session: Session, asset: MediaAsset, options: TransferOptions): Promise<void> {
+async function putAsset(
+  session: Session,
+  asset: MediaAsset,
+  options: TransferOptions
+): Promise<void> {
   const uri = await getLocalUri(session, asset);
   if (uri === null) {
     throw new Error(`asset ${asset.id} has no file on this phone`);
@@ -23,7 +27,11 @@ async function putAsset(session: Session, asset: MediaAsset, options: TransferOp
 }
 
 /** Ends an upload that can never succeed. Any other error leaves it `failed`, for a retry. */
-async function uploadAsset(session: Session, asset: MediaAsset, options: TransferOptions): Promise<void> {
+async function uploadAsset(
+  session: Session,
+  asset: MediaAsset,
+  options: TransferOptions
+): Promise<void> {
   try {
     await putAsset(session, asset, options);
   } catch (error) {
@@ -40,13 +48,17 @@ async function uploadAsset(session: Session, asset: MediaAsset, options: Transfe
 
 /** Separate from the mutation queue, so that a long upload never delays lyric edits. */
 export const getUploadQueue = defineSessionValue(
-  (session) => new UploadQueue(session.storage, (asset, options) => uploadAsset(session, asset, options))
+  (session) =>
+    new UploadQueue(session.storage, (asset, options) =>
+      uploadAsset(session, asset, options)
+    )
 );
 
 /** Runs uploads while the session is online. Returns the function that stops them. */
 export function startUploads(session: Session): () => void {
   const queue = getUploadQueue(session);
-  const followConnection = (): void => (session.connection.getState().isOnline ? queue.resume() : queue.pause());
+  const followConnection = (): void =>
+    session.connection.getState().isOnline ? queue.resume() : queue.pause();
   followConnection();
   const unsubscribe = session.connection.subscribe(followConnection);
   return () => {

@@ -1,12 +1,12 @@
-import { getFirstName, type Project } from '@couplet/domain';
+import type { Project } from '@couplet/domain';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MiniPlayer } from '@/features/media';
-import { getWriter } from '@/features/project';
 import { getLoadedData } from '@/lib/queries';
 
 import { useMoodBoard } from '../hooks/useMoodBoard';
+import { getCreditName } from '../services/creditName';
 
 interface DockedPlayerProps {
   project: Project;
@@ -18,7 +18,7 @@ export function DockedPlayer({ project, style }: DockedPlayerProps): ReactElemen
   const track = getLoadedData(useMoodBoard(project))?.mainTrack;
   return track ? (
     <View style={style}>
-      <MiniPlayer asset={track} ownerName={getFirstName(getWriter(project, track.ownerId).displayName)} />
+      <MiniPlayer asset={track} ownerName={getCreditName(project, track.ownerId)} />
     </View>
   ) : null;
 }

@@ -7,7 +7,11 @@ import { getLoadedData, useLiveQuery, type Loadable } from '@/lib/queries';
 import { usePendingPayloads, useSession } from '@/lib/session';
 
 import { applyBoardChanges } from '../services/boardChanges';
-import { changeMoodBoardMutation, defineMoodItemsQuery, selectProjectChanges } from '../services/boardMutations';
+import {
+  changeMoodBoardMutation,
+  defineMoodItemsQuery,
+  selectProjectChanges,
+} from '../services/boardMutations';
 
 export interface BoardEntry {
   item: MoodItem;
@@ -22,10 +26,15 @@ export interface MoodBoard {
 }
 
 /** The main track and the board with queued changes applied. Offline, it is always ready. */
-export function useMoodBoard({ id: projectId, mainAudioId }: Project): Loadable<MoodBoard> {
+export function useMoodBoard({
+  id: projectId,
+  mainAudioId,
+}: Project): Loadable<MoodBoard> {
   const { uid } = useSession();
   const isOnServer = useIsProjectOnServer(projectId);
-  const storedItems = useLiveQuery(defineMoodItemsQuery(projectId), { isListening: isOnServer });
+  const storedItems = useLiveQuery(defineMoodItemsQuery(projectId), {
+    isListening: isOnServer,
+  });
   const storedAssets = useSharedAssets(projectId);
   const queuedChanges = usePendingPayloads(changeMoodBoardMutation);
 
@@ -34,13 +43,22 @@ export function useMoodBoard({ id: projectId, mainAudioId }: Project): Loadable<
     const canWait = isOnServer && changes.length === 0;
     if (storedItems.status === 'error') return storedItems;
     if (storedAssets.status === 'error') return storedAssets;
-    if (canWait && (storedItems.status === 'loading' || storedAssets.status === 'loading')) {
+    if (
+      canWait &&
+      (storedItems.status === 'loading' || storedAssets.status === 'loading')
+    ) {
       return { status: 'loading' };
     }
 
     const assets = getLoadedData(storedAssets) ?? [];
-    const assetById = new Map<string | null, MediaAsset>(assets.map((asset) => [asset.id, asset]));
-    const board = applyBoardChanges({ mainAudioId, items: getLoadedData(storedItems) ?? [] }, changes, { uid, assets });
+    const assetById = new Map<string | null, MediaAsset>(
+      assets.map((asset) => [asset.id, asset])
+    );
+    const board = applyBoardChanges(
+      { mainAudioId, items: getLoadedData(storedItems) ?? [] },
+      changes,
+      { uid, assets }
+    );
     const entries = board.items
       .map((item) => ({ item, asset: assetById.get(item.mediaId) ?? null }))
       // An item's snapshot can arrive before its asset's.
