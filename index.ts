@@ -1,14 +1,28 @@
 import { registerRootComponent } from 'expo';
+import { openSettings } from 'expo-linking';
 
 import { createApp } from '@/createApp';
 import { netInfoConnectivity } from '@/production/connectivity';
+import { documentFiles } from '@/production/documentFiles';
 import { connectToFirebase } from '@/production/firebaseConnection';
 import { createGoogleSignIn } from '@/production/googleSignIn';
+import {
+  createCurrentUserCaller,
+  createSignedUrlMediaStore,
+} from '@/production/signedUrlMediaStore';
+
+const firebase = connectToFirebase();
 
 registerRootComponent(
   createApp({
-    firebase: connectToFirebase(),
+    firebase,
     connectivity: netInfoConnectivity,
+    localFiles: documentFiles,
+    mediaStore: createSignedUrlMediaStore(
+      createCurrentUserCaller(firebase),
+      documentFiles
+    ),
+    openSystemSettings: openSettings,
     socialSignIn: createGoogleSignIn(),
   })
 );

@@ -4,5 +4,6 @@ export * from './callAs';
 export * from './catalog';
 export * from './documents';
 export * from './lyrics';
+export * from './media';
 export * from './projects';
 export * from './users';

@@ -36,6 +36,9 @@ void runCommand(async (context) => {
     port: METRO_PORT,
     args: [isPhoneEnabled ? '--lan' : '--localhost'],
     logDirectory: LOG_DIRECTORY,
+    environment: {
+      EXPO_PUBLIC_HAS_OBJECT_STORAGE: process.env.STORAGE_BUCKET_URL ? 'true' : '',
+    },
     onOutputLine: console.log,
   });
 

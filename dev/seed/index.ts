@@ -1,12 +1,18 @@
 import { seedCatalog } from './catalog';
 import { seedCollaboration } from './collaboration';
 import { seedLyrics } from './lyrics';
+import { seedMoodBoard } from './moodboard';
 import { createStudio, type Studio } from './studio';
 
 type SeedStep = (studio: Studio) => Promise<void>;
 
 /** One step per feature. They run in this order, so a step can use the data of earlier ones. */
-const SEED_STEPS: SeedStep[] = [seedLyrics, seedCatalog, seedCollaboration];
+const SEED_STEPS: SeedStep[] = [
+  seedLyrics,
+  seedCatalog,
+  seedCollaboration,
+  seedMoodBoard,
+];
 
 async function seedEmulators(): Promise<void> {
   const studio = await createStudio();

@@ -1,4 +1,5 @@
 import type { FirebaseConnection } from '@/lib/firebase';
+import type { LocalFiles, MediaStore } from '@/lib/media';
 
 export interface Connectivity {
   /** Calls `listener` with the current state and after each change. Returns the unsubscriber. */
@@ -14,6 +15,10 @@ export interface SocialSignIn {
 export interface AppDependencies {
   firebase: FirebaseConnection;
   connectivity: Connectivity;
+  localFiles: LocalFiles;
+  mediaStore: MediaStore;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings: () => Promise<void>;
   /** `null` when no provider is configured. */
   socialSignIn: SocialSignIn | null;
 }

@@ -39,3 +39,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+
+jest.mock('expo-audio', () => jest.requireActual('./expoAudioMock'));
+beforeEach(() => jest.requireActual('./expoAudioMock').resetAudioDevice());

@@ -9,8 +9,10 @@ import { DependenciesContext, type AppDependencies } from '@/lib/dependencies';
 
 import { connectToEmulators } from '../../../dev/dependencies/connectToEmulators';
 import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../../dev/emulatorProject';
+import { createFakeMediaStore } from '../../../dev/fakes/createFakeMediaStore';
 import { createFakeSocialSignIn } from '../../../dev/fakes/createFakeSocialSignIn';
 import { createUniqueId, type TestAccount } from '../backend';
+import { createMemoryFiles, writeTemporaryFile } from '../createMemoryFiles';
 import { getTestPorts } from '../emulatorPorts';
 import { createFakeConnectivity } from './createFakeConnectivity';
 
@@ -52,6 +54,9 @@ export async function renderApp({
   const dependencies: AppDependencies = {
     firebase,
     connectivity: createFakeConnectivity(),
+    localFiles: createMemoryFiles(),
+    mediaStore: createFakeMediaStore(createMemoryFiles(), writeTemporaryFile),
+    openSystemSettings: jest.fn(),
     socialSignIn: createFakeSocialSignIn(),
     ...overrides,
   };

@@ -2,6 +2,7 @@ import { deleteAccountCallable } from '@couplet/domain';
 import { createStore } from 'zustand';
 
 import { signOutAccount, subscribeToUser } from '@/features/auth';
+import { removeAllLocalMedia } from '@/features/media';
 import { callFunction } from '@/lib/firebase';
 import { defineSessionValue, type Session } from '@/lib/session';
 
@@ -23,10 +24,11 @@ export async function deleteAccount(session: Session): Promise<void> {
   await signOutAccount(session.dependencies);
 }
 
-function clearAccountData({ mutationQueue, queryClient, storage }: Session): void {
-  mutationQueue.pause();
-  queryClient.clear();
-  storage.clear();
+function clearAccountData(session: Session): void {
+  session.mutationQueue.pause();
+  session.queryClient.clear();
+  session.storage.clear();
+  void removeAllLocalMedia(session);
 }
 
 /**

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { MediaProvider } from '@/features/media';
+
 import { AuthGate } from './AuthGate';
 import { ProfileGate } from './ProfileGate';
 import { SessionComponents } from './SessionComponents';
@@ -13,10 +15,12 @@ export function AppLayout(): ReactElement {
   return (
     <AuthGate>
       <ProfileGate>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
-        <SessionComponents />
+        <MediaProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+          <SessionComponents />
+        </MediaProvider>
       </ProfileGate>
     </AuthGate>
   );

@@ -1,6 +1,8 @@
 import { catalogEntryCollection, folderCollection } from '@/features/catalog';
 import { blockedProfilesCollection } from '@/features/invitations';
 import { lyricEditsMutation } from '@/features/lyrics';
+import { MEDIA_MUTATIONS } from '@/features/media';
+import { changeMoodBoardMutation } from '@/features/moodboard';
 import {
   createProjectMutation,
   updateProjectDeletionMutation,
@@ -19,4 +21,6 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   blockedProfilesCollection.mutation,
   savePrivateNoteMutation,
   lyricEditsMutation,
+  ...MEDIA_MUTATIONS,
+  changeMoodBoardMutation,
 ];
