@@ -31,14 +31,15 @@ void runCommand(async (context) => {
 
   console.log('Starting the Firebase emulators…');
   await startDevBackend(context, { isPhoneEnabled, logDirectory: LOG_DIRECTORY });
+  // Metro inlines it, and the app then uses the production MediaStore.
+  process.env.EXPO_PUBLIC_HAS_OBJECT_STORAGE = process.env.STORAGE_BUCKET_URL
+    ? 'true'
+    : '';
   console.log('Starting Metro…');
   await startMetro(context, {
     port: METRO_PORT,
     args: [isPhoneEnabled ? '--lan' : '--localhost'],
     logDirectory: LOG_DIRECTORY,
-    environment: {
-      EXPO_PUBLIC_HAS_OBJECT_STORAGE: process.env.STORAGE_BUCKET_URL ? 'true' : '',
-    },
     onOutputLine: console.log,
   });
 
