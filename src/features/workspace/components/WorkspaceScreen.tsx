@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { LoadableView, Screen, ScreenHeader } from '@/components/ui';
+import { usePausePlaybackOnUnmount } from '@/features/media';
 import { NotesDrawer } from '@/features/notes';
 import { useProject } from '@/features/project';
 import { getLoadedData } from '@/lib/queries';
@@ -15,6 +16,7 @@ import { WorkspaceTabs } from './WorkspaceTabs';
 
 function Workspace({ project }: { project: Project }): ReactElement {
   const [isNotesOpen, setIsNotesOpen] = useState(false);
+  usePausePlaybackOnUnmount();
 
   const toggleNotes = (): void => {
     // The focused input is about to be covered or unmounted.

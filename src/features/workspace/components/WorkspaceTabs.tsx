@@ -8,6 +8,7 @@ import { Screen as NativeScreen, ScreenContainer } from 'react-native-screens';
 import { SegmentedControl } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { CompositionTab } from '@/features/composition';
+import { AudioMoodTab } from '@/features/moodboard';
 import { SyncBanner } from '@/features/sync';
 
 import { DetailsTab } from './DetailsTab';
@@ -15,6 +16,7 @@ import { DetailsTab } from './DetailsTab';
 /** `name` is the value of the route's `tab` parameter. The first tab is the default. */
 const TABS = [
   { name: 'composition', Content: CompositionTab },
+  { name: 'audio', Content: AudioMoodTab },
   { name: 'details', Content: DetailsTab },
 ] as const;
 
