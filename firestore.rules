@@ -46,7 +46,7 @@ service cloud.firestore {
       match /{collectionName}/{documentId} {
         allow read: if isMember(projectId) && collectionName in [
           'members', 'sections', 'lines', 'lineRevisions', 'versions', 'splitProposals',
-          'moodItems', 'mediaAssets', 'presence'
+          'versionSnapshots', 'moodItems', 'mediaAssets', 'presence'
         ];
       }
 

@@ -3,6 +3,7 @@ import { seedCollaboration } from './collaboration';
 import { seedLyrics } from './lyrics';
 import { seedMoodBoard } from './moodboard';
 import { createStudio, type Studio } from './studio';
+import { seedVersionsAndNotes } from './versions';
 
 type SeedStep = (studio: Studio) => Promise<void>;
 
@@ -12,6 +13,7 @@ const SEED_STEPS: SeedStep[] = [
   seedCatalog,
   seedCollaboration,
   seedMoodBoard,
+  seedVersionsAndNotes,
 ];
 
 async function seedEmulators(): Promise<void> {

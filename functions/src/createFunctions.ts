@@ -6,6 +6,7 @@ import { createMemberFunctions } from './members';
 import { createMoodBoardFunctions } from './moodboard';
 import { createProfileFunctions } from './profile';
 import { createProjectFunctions } from './project';
+import { createVersionFunctions } from './versions';
 
 export interface FunctionDependencies {
   objectStorage: ObjectStorage;
@@ -22,6 +23,7 @@ export function createFunctions({
     ...createMediaFunctions(objectStorage),
     ...createMoodBoardFunctions(objectStorage),
     ...createLyricsFunctions(),
+    ...createVersionFunctions(),
     ...createMemberFunctions(),
     ...createInvitationFunctions(),
   };

@@ -34,6 +34,7 @@ const SERVER_WRITTEN_COLLECTIONS = [
   'lines',
   'lineRevisions',
   'versions',
+  'versionSnapshots',
   'splitProposals',
   'moodItems',
   'mediaAssets',

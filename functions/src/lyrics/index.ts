@@ -3,7 +3,7 @@ import { applyLyricEditsCallable } from '@couplet/domain';
 import { implementCallable, type CallableFunctions } from '../core';
 import { applyLyricEdits } from './applyLyricEdits';
 
-export { readLyricSections } from './readLyricSections';
+export { readActiveLyrics, readLyricSections } from './readLyricSections';
 
 export function createLyricsFunctions(): CallableFunctions {
   return implementCallable(applyLyricEditsCallable, applyLyricEdits);

@@ -1,4 +1,9 @@
-import { buildLyricSections, COLLECTIONS, type LyricSection } from '@couplet/domain';
+import {
+  buildLyricSections,
+  COLLECTIONS,
+  type LyricDocuments,
+  type LyricSection,
+} from '@couplet/domain';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { readDocuments } from '../core';
@@ -8,13 +13,13 @@ import { queryActive } from './queryActive';
  * Reads the song in one consistent state. Without a `transaction` it takes no lock;
  * with one, every writer waits until that transaction ends.
  */
-export async function readLyricSections(
+export async function readActiveLyrics(
   projectId: string,
   transaction?: Transaction
-): Promise<LyricSection[]> {
+): Promise<LyricDocuments> {
   if (!transaction) {
     return getFirestore().runTransaction(
-      (readOnlyTransaction) => readLyricSections(projectId, readOnlyTransaction),
+      (readOnlyTransaction) => readActiveLyrics(projectId, readOnlyTransaction),
       { readOnly: true }
     );
   }
@@ -22,5 +27,13 @@ export async function readLyricSections(
     readDocuments(queryActive(COLLECTIONS.sections(projectId)), transaction),
     readDocuments(queryActive(COLLECTIONS.lines(projectId)), transaction),
   ]);
+  return { sections, lines };
+}
+
+export async function readLyricSections(
+  projectId: string,
+  transaction?: Transaction
+): Promise<LyricSection[]> {
+  const { sections, lines } = await readActiveLyrics(projectId, transaction);
   return buildLyricSections(sections, lines);
 }

@@ -9,6 +9,7 @@ import type { Presence } from './presence';
 import type { PrivateNote } from './notes';
 import type { HandleReservation, Profile } from './profile';
 import type { Project } from './project';
+import type { Version, VersionSnapshot } from './versions';
 
 /** Every document repeats its id in a field, so that it stays addressable once cached. */
 export interface StoredDocument {
@@ -50,6 +51,8 @@ export const COLLECTIONS = {
   members: defineProjectCollection<Member>('members'),
   presence: defineProjectCollection<Presence>('presence'),
   sections: defineProjectCollection<Section>('sections'),
+  versions: defineProjectCollection<Version>('versions'),
+  versionSnapshots: defineProjectCollection<VersionSnapshot>('versionSnapshots'),
   lines: defineProjectCollection<Line>('lines'),
   lineRevisions: defineProjectCollection<LineRevision>('lineRevisions'),
   lyricReceipts: defineProjectCollection<LyricReceipt>('lyricReceipts'),

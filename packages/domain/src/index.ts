@@ -12,3 +12,4 @@ export * from './notes';
 export * from './presence';
 export * from './profile';
 export * from './project';
+export * from './versions';

@@ -4,3 +4,4 @@ export * from '../backend';
 export * from './captureScene';
 export * from './fixtures';
 export { goOffline, goOnline, restartApp, setBackendReachable } from './network';
+export { readDocumentAs } from './authStorage';

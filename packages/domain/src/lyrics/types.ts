@@ -36,6 +36,11 @@ export interface Line {
   mergedIntoLineId?: string;
 }
 
+export interface LyricDocuments {
+  sections: Section[];
+  lines: Line[];
+}
+
 /** An earlier wording of a line. */
 export interface LineRevision {
   id: string;

@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AvatarStack, Text } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import { getWriter } from '@/features/project';
+import { SaveVersionButton } from '@/features/versions';
 import { useSession } from '@/lib/session';
 
 import { useEditorContext } from '../hooks/EditorContext';
@@ -42,6 +43,7 @@ export function PresenceBar({ project }: { project: Project }): ReactElement {
       <Text variant="small" tone="secondary" numberOfLines={2} style={styles.summary}>
         {getSummary()}
       </Text>
+      <SaveVersionButton projectId={project.id} />
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import type { Project } from '@couplet/domain';
 import type { ReactElement } from 'react';
 
+import { ListGroup } from '@/components/ui';
 import { WritersCard } from '@/features/members';
+import { VersionsRow } from '@/features/versions';
 
 import { DetailsSummary } from './DetailsSummary';
 import { PaddedScrollView } from './PaddedScrollView';
@@ -11,6 +13,9 @@ export function DetailsTab({ project }: { project: Project }): ReactElement {
     <PaddedScrollView>
       <DetailsSummary project={project} />
       <WritersCard project={project} />
+      <ListGroup>
+        <VersionsRow projectId={project.id} />
+      </ListGroup>
     </PaddedScrollView>
   );
 }

@@ -1,0 +1,3 @@
+export * from './callables';
+export * from './planRestore';
+export * from './types';
