@@ -3,23 +3,21 @@ import { defineConfig } from '@playwright/test';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
-// tests/support/runner starts the backend and the preview, and sets these variables.
-const { CHROMIUM_PATH, PREVIEW_SERVER, PREVIEW_URL } = process.env;
-
+// tests/support/runner starts the backend and the preview, and sets the variables.
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
-  workers: PREVIEW_SERVER === 'metro' ? 1 : 2,
+  workers: process.env.PREVIEW_SERVER === 'metro' ? 1 : 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    baseURL: PREVIEW_URL,
+    baseURL: process.env.PREVIEW_URL,
     actionTimeout: 20_000,
     colorScheme: 'dark',
     locale: 'en-US',
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: CHROMIUM_PATH,
+      executablePath: process.env.CHROMIUM_PATH,
       args: [
         '--disable-gpu',
         '--disable-quic',

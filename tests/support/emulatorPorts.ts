@@ -1,9 +1,10 @@
 import type { EmulatorPorts } from '../../dev/emulatorProject';
 
-function readPort(variableName: string): number {
-  const address = process.env[variableName];
+function parsePort(address: string | undefined): number {
   if (!address) {
-    throw new Error(`${variableName} is not set: run the tests through an npm script`);
+    throw new Error(
+      'An emulator address is not set: run the tests through an npm script'
+    );
   }
   return Number(address.split(':')[1]);
 }
@@ -11,8 +12,8 @@ function readPort(variableName: string): number {
 /** The ports of the emulators that the test runner started. */
 export function getTestPorts(): EmulatorPorts {
   return {
-    auth: readPort('FIREBASE_AUTH_EMULATOR_HOST'),
-    firestore: readPort('FIRESTORE_EMULATOR_HOST'),
-    functions: readPort('FUNCTIONS_EMULATOR_HOST'),
+    auth: parsePort(process.env.FIREBASE_AUTH_EMULATOR_HOST),
+    firestore: parsePort(process.env.FIRESTORE_EMULATOR_HOST),
+    functions: parsePort(process.env.FUNCTIONS_EMULATOR_HOST),
   };
 }

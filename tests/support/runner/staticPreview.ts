@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
+import { ROOT_DIRECTORY } from '../../../dev/cli/paths';
 import { runProcess } from '../../../dev/cli/processes';
 import type { CommandContext } from '../../../dev/cli/runCommand';
 import { LOOPBACK_HOST } from '../../../dev/emulatorProject';
@@ -17,9 +18,9 @@ export async function startStaticPreview(
   const outputDirectory = path.join(runDirectory, 'preview');
   await runProcess(context, {
     command: 'expo',
+    workingDirectory: path.join(ROOT_DIRECTORY, 'dev'),
     args: [
       'export',
-      'dev',
       '--platform=web',
       '--no-minify',
       '--max-workers=2',
