@@ -13,7 +13,7 @@ interface PromptSheetProps extends SheetControlProps {
   /** The field's accessible name and default placeholder. */
   label: string;
   submitLabel: string;
-  characterLimit: number;
+  characterLimit?: number;
   initialValue?: string;
   isOptional?: boolean;
   hint?: string;
@@ -62,7 +62,7 @@ export function PromptSheet({
 
   const text = draft?.text ?? initialValue;
   const trimmedText = text.trim();
-  const isTooLong = trimmedText.length > characterLimit;
+  const isTooLong = characterLimit !== undefined && trimmedText.length > characterLimit;
   const canSubmit = !isTooLong && (isOptional || trimmedText !== '');
   const lengthMessage = isTooLong
     ? t('validation.max.text', { limit: characterLimit })

@@ -32,8 +32,6 @@ export function InviteByHandleSheet({
       prefix="@"
       hint={t('handle.hint', { limit: HOURLY_RATE_LIMITS.handleLookup })}
       submitLabel={t('handle.submit')}
-      // The schema checks the length, after it drops a typed @ and stray spaces.
-      characterLimit={LIMITS.shortTextLength}
       inputProps={{ autoCapitalize: 'none', autoCorrect: false, returnKeyType: 'send' }}
       validate={(text) => (handleSchema.isValidSync(text) ? undefined : invalidMessage)}
       onSubmit={async (handle) =>

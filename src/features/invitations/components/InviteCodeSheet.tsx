@@ -1,4 +1,4 @@
-import { LIMITS, parseInviteCode } from '@couplet/domain';
+import { parseInviteCode } from '@couplet/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,6 @@ export function InviteCodeSheet(sheetProps: SheetControlProps): ReactElement {
       label={t('code.label')}
       hint={t('code.hint')}
       submitLabel={t('code.submit')}
-      characterLimit={LIMITS.shortTextLength}
       inputProps={{ autoCapitalize: 'characters', autoCorrect: false }}
       validate={(text) => (parseInviteCode(text) ? undefined : t('code.invalid'))}
       onSubmit={(text) => setCode(parseInviteCode(text))}

@@ -4,6 +4,7 @@ import {
   transferOwnershipCallable,
 } from '@couplet/domain';
 
+import { flushLyrics } from '@/features/lyrics';
 import { cacheProject } from '@/features/project';
 import { callFunction } from '@/lib/firebase';
 import type { Session } from '@/lib/session';
@@ -26,6 +27,8 @@ export async function transferOwnership(
   cacheProject(session, await callFunction(session, transferOwnershipCallable, request));
 }
 
+/** Sends the user's unsynced lines first, while the server still accepts them. */
 export async function leaveProject(session: Session, projectId: string): Promise<void> {
+  await flushLyrics(session, projectId);
   await callFunction(session, leaveProjectCallable, { projectId });
 }

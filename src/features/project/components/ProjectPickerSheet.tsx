@@ -86,10 +86,16 @@ export function ProjectPickerSheet({
         key={project.id}
         title={project.title}
         subtitle={status?.text ?? listDetailLabels(project).join(' · ')}
-        leading={<ProjectCover projectId={project.id} size={44} />}
-        isDisabled={status?.isDisabled}
+        leading={
+          <ProjectCover
+            projectId={project.id}
+            size={44}
+            style={status?.isDisabled && styles.disabledCover}
+          />
+        }
         hasChevron={false}
-        onPress={() => selectProject(project)}
+        // A disabled row would dim the text that says why it cannot be picked.
+        onPress={status?.isDisabled ? undefined : () => selectProject(project)}
       />
     );
   }
@@ -147,6 +153,7 @@ export function ProjectPickerSheet({
 }
 
 const styles = StyleSheet.create({
+  disabledCover: { opacity: 0.3 },
   search: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
 });

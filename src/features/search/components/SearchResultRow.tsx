@@ -1,7 +1,6 @@
 import { getInitials, type Project } from '@couplet/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Tag, Text, Touchable } from '@/components/ui';
@@ -31,12 +30,10 @@ export function SearchResultRow({
   selectedTags,
   project,
 }: SearchResultRowProps): ReactElement {
-  const { t } = useTranslation('search');
   const { id, displayName, genres, skills } = profile;
   const tags = [labelGenres(genres), labelSkills(skills)].flatMap((kindTags) =>
     takeMatchingFirst(kindTags, selectedTags, TAG_COUNT_PER_KIND)
   );
-  const hiddenTagCount = genres.length + skills.length - tags.length;
 
   function openProfile(): void {
     router.push({
@@ -68,9 +65,6 @@ export function SearchResultRow({
                 tone={selectedTags.includes(tag) ? 'primary' : 'secondary'}
               />
             ))}
-            {hiddenTagCount > 0 && (
-              <Tag label={t('moreTags', { count: hiddenTagCount })} />
-            )}
           </View>
         </View>
       </Touchable>

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
@@ -48,6 +49,7 @@ function getContinuation(
 export function useProfileSearch({ text, tags }: SearchFilter): Loadable<SearchResults> {
   const session = useSession();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const blockedIds = useBlockedProfileIds();
   const filter = normalizeSearchFilter({ text: useDebouncedText(text), tags });
 
@@ -61,6 +63,8 @@ export function useProfileSearch({ text, tags }: SearchFilter): Loadable<SearchR
     getNextPageParam: ({ nextCursor }) => nextCursor,
     staleTime: STALE_TIME_MS,
     enabled: isOnline,
+    // The tab stays mounted, so stale results are refetched when it regains focus.
+    subscribed: isFocused,
   });
 
   if (!query.data) {
