@@ -50,11 +50,7 @@ export function ConflictReview(props: ConflictReviewProps): ReactElement {
       {firstConflict && !isBannerHidden && (
         <Banner
           icon={GitCompareArrows}
-          message={
-            conflicts.length === 1
-              ? t('conflict.bannerOne')
-              : t('conflict.bannerMany', { total: conflicts.length })
-          }
+          message={t('conflict.banner', { count: conflicts.length })}
           action={{
             label: t('conflict.review'),
             onPress: () => onOpenConflict(firstConflict.id),

@@ -1,0 +1,127 @@
+import {
+  appendToLine,
+  expectStoredLines,
+  getLineInput,
+  pressButton,
+} from '../support/editorPage';
+import {
+  captureScene,
+  createLyrics,
+  createProject,
+  createUser,
+  expect,
+  goOffline,
+  goOnline,
+  test,
+} from '../support/preview';
+
+function createWriters() {
+  return Promise.all([
+    createUser({ displayName: 'Tess Marlow' }),
+    createUser({ displayName: 'Idris Okafor' }),
+    createUser({ displayName: 'Lucía Vega' }),
+  ]);
+}
+
+test('live co-writing', async ({ openApp }) => {
+  const [tess, idris, lucia] = await createWriters();
+  const { id } = await createProject(tess, {
+    title: 'Last Ferry',
+    cowriters: [idris, lucia],
+  });
+  await createLyrics(id, tess, [
+    {
+      kind: 'verse',
+      lines: [
+        'The ticket booth is shuttered tight',
+        'The gulls have all gone home',
+        { text: 'I count the buoys, red and white', author: idris },
+        { text: 'And read your name in foam', author: idris },
+      ],
+    },
+    {
+      kind: 'chorus',
+      lines: [
+        { text: 'Hold the last ferry for me', author: lucia },
+        'I’m running out of pier',
+      ],
+    },
+    {
+      kind: 'verse',
+      lines: [
+        {
+          text: 'The deckhand coils his sleepy rope and hums a tune I used to know',
+          author: lucia,
+        },
+        { text: 'والبحر يحفظ اسمك', author: idris },
+      ],
+    },
+  ]);
+  const path = `/project/${id}`;
+  const [page, idrisPage] = await Promise.all([
+    openApp(tess, path),
+    openApp(idris, path),
+  ]);
+  await expect(page.getByText('Idris is here')).toBeVisible();
+
+  await appendToLine(idrisPage, 'Verse 1, line 2', ' to roost');
+  await appendToLine(idrisPage, 'Chorus, line 2', '\nOne more mile of open');
+  await expect(getLineInput(page, 'Chorus, line 3')).toHaveValue('One more mile of open');
+  await captureScene(page, 'composition-live');
+
+  await pressButton(page, 'Options for Chorus');
+  await expect(page.getByRole('button', { name: 'Duplicate' })).toBeVisible();
+  await captureScene(page, 'composition-section-menu');
+});
+
+test('typing offline, and the conflicts that follow', async ({ openApp }) => {
+  const [tess, idris] = await createWriters();
+  const { id } = await createProject(tess, { title: 'Last Ferry', cowriters: [idris] });
+  await createLyrics(id, tess, [
+    {
+      kind: 'chorus',
+      lines: ['Hold the last ferry for me', 'I’m running out of', 'One more mile'],
+    },
+  ]);
+  const path = `/project/${id}`;
+  const [page, idrisPage] = await Promise.all([
+    openApp(tess, path),
+    openApp(idris, path),
+  ]);
+  await expect(page.getByText('Idris is here')).toBeVisible();
+
+  await goOffline(page);
+  await appendToLine(page, 'Chorus, line 2', ' pier');
+  await appendToLine(page, 'Chorus, line 3', ' of open sea');
+  await pressButton(page, 'Line actions');
+  await captureScene(page, 'composition-typing-offline');
+
+  await appendToLine(idrisPage, 'Chorus, line 2', ' excuses');
+  await getLineInput(idrisPage, 'Chorus, line 3').click();
+  await pressButton(idrisPage, 'Line actions');
+  await pressButton(idrisPage, 'Delete line');
+  await expectStoredLines(id, [
+    'Hold the last ferry for me',
+    'I’m running out of excuses',
+  ]);
+  await goOnline(page);
+  await pressButton(page, 'Hide keyboard');
+  await expect(page.getByText('2 changes need your choice')).toBeVisible();
+  await captureScene(page, 'composition-conflict-markers');
+
+  await pressButton(page, 'Choose a take for Chorus, line 2');
+  await expect(page.getByRole('button', { name: 'Keep both' })).toBeVisible();
+  await captureScene(page, 'composition-conflict');
+  await pressButton(page, 'Use this one');
+  await expect(page.getByRole('button', { name: 'Leave it deleted' })).toBeVisible();
+  await captureScene(page, 'composition-conflict-deleted');
+});
+
+test('an empty song', async ({ openApp }) => {
+  const [tess] = await createWriters();
+  const { id } = await createProject(tess, { title: 'Second Key' });
+  const page = await openApp(tess, `/project/${id}`);
+
+  await expect(getLineInput(page, 'Write your first line')).toBeVisible();
+  await captureScene(page, 'composition-empty');
+});
