@@ -1,8 +1,10 @@
 import { COLLECTIONS, removeMemberCallable } from '@couplet/domain';
+import type { Page } from '@playwright/test';
 
 import { createFromMenu, editTitle, getCatalogRow } from '../support/catalogPage';
 import {
   callAs,
+  createLyrics,
   createProject,
   createSharedProject,
   createUser,
@@ -14,24 +16,42 @@ import {
   restartApp,
   setBackendReachable,
   test,
+  type OpenApp,
 } from '../support/preview';
 
+const LINE = 'Tomatoes leaning on the glass';
 const OFFLINE_BANNER = { name: 'Offline – changes will sync' };
+
+/** Opens a song with one line from the catalog, then restarts the app without a connection. */
+async function restartOfflineAfterOpeningSong(openApp: OpenApp): Promise<Page> {
+  const user = await createUser();
+  const project = await createProject(user, { title: 'Greenhouse' });
+  await createLyrics(project.id, user, [{ kind: 'verse', lines: [LINE] }]);
+  const page = await openApp(user);
+  await getCatalogRow(page, 'Greenhouse').click();
+  await expect(page.getByRole('textbox')).toHaveValue(LINE);
+  await goOffline(page);
+  await restartApp(page, '/');
+  return page;
+}
 
 test('an offline cold start opens the catalog and a song opened before', async ({
   openApp,
 }) => {
-  const user = await createUser();
-  await createProject(user, { title: 'Greenhouse' });
-  const page = await openApp(user);
-  await getCatalogRow(page, 'Greenhouse').click();
-
-  await goOffline(page);
-  await restartApp(page, '/');
+  const page = await restartOfflineAfterOpeningSong(openApp);
 
   await expect(page.getByRole('button', OFFLINE_BANNER)).toBeVisible();
   await getCatalogRow(page, 'Greenhouse').click();
-  await expect(page.getByRole('heading', { name: 'Greenhouse' })).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveValue(LINE);
+});
+
+test('an offline search finds a song by a word of its lyrics', async ({ openApp }) => {
+  const page = await restartOfflineAfterOpeningSong(openApp);
+
+  await page.getByRole('button', { name: 'Search your catalog' }).click();
+  await page.getByRole('searchbox').fill('TOMATO');
+
+  await expect(getCatalogRow(page, 'Greenhouse')).toContainText(LINE);
 });
 
 test('a folder and a project created offline sync after a restart', async ({
@@ -79,10 +99,11 @@ test('the banner shows while only the backend is unreachable', async ({ openApp 
 
 test('a removed member can copy the text that was refused', async ({ openApp }) => {
   const { project, owner, cowriter } = await createSharedProject();
-  const page = await openApp(cowriter, `/project/${project.id}?tab=details`);
-  await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
+  await createLyrics(project.id, owner, [{ kind: 'verse', lines: [LINE] }]);
+  const page = await openApp(cowriter, `/project/${project.id}`);
+  await expect(page.getByRole('textbox')).toHaveValue(LINE);
   await goOffline(page);
-  await editTitle(page, 'A Better Title');
+  await page.getByRole('textbox').fill('Seedlings leaning on the glass');
 
   await callAs(owner, removeMemberCallable, {
     projectId: project.id,
@@ -98,5 +119,5 @@ test('a removed member can copy the text that was refused', async ({ openApp }) 
   await page.getByRole('button', { name: 'Copy' }).click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe('A Better Title');
+    .toBe('Seedlings leaning on the glass');
 });

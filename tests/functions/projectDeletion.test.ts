@@ -9,10 +9,10 @@ import {
   purgeExpiredProjects,
   purgeProject,
 } from '../../functions/src/project/purgeProject';
-import { createVerseLine } from '../support/catalog';
 import {
   callAs,
   createFolder,
+  createLyrics,
   createSharedProject,
   expectRefusal,
   getStoredDocument,
@@ -20,6 +20,8 @@ import {
   listStoredDocuments,
 } from '../support/functions';
 import { inviteUser } from '../support/invitations';
+
+const VERSE = { kind: 'verse', lines: ['Salt on the window frame'] } as const;
 
 function getStoredProject({ id }: Project): Promise<Project | undefined> {
   return getStoredDocument(COLLECTIONS.projects, id);
@@ -118,7 +120,7 @@ describe('purgeExpiredProjects', () => {
 describe('purgeProject', () => {
   test('removes the subcollections', async () => {
     const { project } = await createSharedProject();
-    await createVerseLine(project, {});
+    await createLyrics(project.id, { id: project.ownerId }, [VERSE]);
 
     await purgeProject(project.id);
 
@@ -152,7 +154,7 @@ describe('purgeProject', () => {
   test('removes what was written after an earlier run', async () => {
     const { project } = await createSharedProject();
     await purgeProject(project.id);
-    await createVerseLine(project, {});
+    await createLyrics(project.id, { id: project.ownerId }, [VERSE]);
 
     await purgeProject(project.id);
 

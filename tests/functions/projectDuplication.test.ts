@@ -7,14 +7,14 @@ import {
 } from '@couplet/domain';
 import { range } from 'es-toolkit';
 
-import { createVerseLine } from '../support/catalog';
 import {
   callAs,
+  createLyrics,
   createSharedProject,
   createUniqueId,
   expectRefusal,
   listStoredDocuments,
-  setStoredDocument,
+  updateStoredDocument,
 } from '../support/functions';
 
 function duplicateAs(
@@ -53,7 +53,8 @@ test('keeps the details', async () => {
 
 test('keeps the credit of a writer who is not a member of the duplicate', async () => {
   const { project, owner, cowriter } = await createSharedProject();
-  const { text } = await createVerseLine(project, { authorId: cowriter.id });
+  const text = 'Salt on the window frame';
+  await createLyrics(project.id, cowriter, [{ kind: 'verse', lines: [text] }]);
 
   const duplicate = await duplicateAs(owner, project);
 
@@ -65,7 +66,12 @@ test('keeps the credit of a writer who is not a member of the duplicate', async 
 
 test('omits deleted lines', async () => {
   const { project, owner } = await createSharedProject();
-  await createVerseLine(project, { deletedAt: Date.now() });
+  const { lines } = await createLyrics(project.id, owner, [
+    { kind: 'verse', lines: ['Cut'] },
+  ]);
+  await updateStoredDocument(COLLECTIONS.lines(project.id), lines[0]!.id, {
+    deletedAt: Date.now(),
+  });
 
   const duplicate = await duplicateAs(owner, project);
 
@@ -80,12 +86,8 @@ test('omits the split', async () => {
 
 test('copies a project at the line limit', async () => {
   const { project, owner } = await createSharedProject();
-  const line = await createVerseLine(project, {});
-  await Promise.all(
-    range(LIMITS.lineCount - 1).map((index) =>
-      setStoredDocument(COLLECTIONS.lines(project.id), { ...line, id: `line-${index}` })
-    )
-  );
+  const lines = range(LIMITS.lineCount).map((index) => `Line ${index}`);
+  await createLyrics(project.id, owner, [{ kind: 'verse', lines }]);
 
   const duplicate = await duplicateAs(owner, project);
 

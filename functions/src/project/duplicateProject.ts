@@ -1,16 +1,15 @@
 import {
+  buildLyricDocuments,
   buildProject,
   COLLECTIONS,
   type CollectionPath,
   type duplicateProjectCallable,
-  type Line,
   type Profile,
   type Project,
   type RequestOf,
-  type Section,
   type StoredDocument,
 } from '@couplet/domain';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   getCollectionRef,
@@ -19,29 +18,9 @@ import {
   readDocuments,
   runTransaction,
 } from '../core';
+import { readLyricSections } from '../lyrics';
 import { copyProjectObjects, type ObjectStorage } from '../media';
 import { readCreatedProject, writeNewProject } from './projectCreation';
-
-/** A read-only transaction gives one consistent state and takes no lock from the writers. */
-function readVisibleLyrics(
-  projectId: string
-): Promise<{ sections: Section[]; lines: Line[] }> {
-  return getFirestore().runTransaction(
-    async (transaction) => {
-      const sections = await readDocuments(
-        getCollectionRef(COLLECTIONS.sections(projectId)).where('deletedAt', '==', null),
-        transaction
-      );
-      const lines = await readDocuments(
-        getCollectionRef(COLLECTIONS.lines(projectId)).where('deletedAt', '==', null),
-        transaction
-      );
-      const sectionIds = new Set(sections.map(({ id }) => id));
-      return { sections, lines: lines.filter((line) => sectionIds.has(line.sectionId)) };
-    },
-    { readOnly: true }
-  );
-}
 
 function createDocuments<Document extends StoredDocument>(
   transaction: Transaction,
@@ -71,13 +50,17 @@ export async function duplicateProject(
     getCollectionRef(COLLECTIONS.moodItems(projectId))
   );
   const mediaAssets = await copyProjectObjects(objectStorage, projectId, duplicateId);
-  const { sections, lines } = await readVisibleLyrics(projectId);
+  const createdAt = Date.now();
+  const { sections, lines } = buildLyricDocuments(
+    await readLyricSections(projectId),
+    createdAt
+  );
   const duplicate: Project = {
     ...buildProject({
       projectId: duplicateId,
       title,
       owner: caller,
-      createdAt: Date.now(),
+      createdAt,
     }),
     musicalKey: source.musicalKey,
     bpm: source.bpm,

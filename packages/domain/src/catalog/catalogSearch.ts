@@ -27,7 +27,7 @@ function indexText(field: SearchField, text: string): IndexedText {
 export function buildCatalogSearchIndex(
   catalog: Catalog,
   uid: string,
-  lyricLinesByProjectId: ReadonlyMap<string, readonly string[]>
+  lyricTextByProjectId: ReadonlyMap<string, string>
 ): CatalogSearchIndex {
   const items = [...catalog.itemsByFolderId.values()].flat().sort(compareByLastEdit);
   return items.map((item) => {
@@ -37,7 +37,7 @@ export function buildCatalogSearchIndex(
     const cowriterNames = Object.entries(item.project.participants)
       .filter(([participantId]) => participantId !== uid)
       .map(([, { displayName }]) => displayName);
-    const lyricLines = lyricLinesByProjectId.get(item.id) ?? [];
+    const lyricLines = lyricTextByProjectId.get(item.id)?.split('\n') ?? [];
     const texts = [
       indexText('title', item.project.title),
       ...cowriterNames.map((name) => indexText('writer', name)),

@@ -2,10 +2,13 @@ import {
   buildCatalogSearchIndex,
   searchCatalog,
   type Catalog,
+  type CatalogSearchIndex,
   type CatalogSearchResult,
 } from '@couplet/domain';
-import { useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 
+import { readCachedLyricTexts } from '@/features/lyrics';
 import { useSession } from '@/lib/session';
 
 /** Reads only the phone's copies, so it works offline. */
@@ -14,9 +17,16 @@ export function useCatalogSearch(
   terms: readonly string[]
 ): CatalogSearchResult[] {
   const session = useSession();
-  const index = useMemo(
-    () => buildCatalogSearchIndex(catalog, session.uid, new Map()),
-    [catalog, session]
+  const [index, setIndex] = useState<CatalogSearchIndex>([]);
+
+  // Editing a song opened from the results changes the catalog, and must not rebuild the index.
+  useFocusEffect(
+    useCallback(() => {
+      setIndex(
+        buildCatalogSearchIndex(catalog, session.uid, readCachedLyricTexts(session))
+      );
+    }, [catalog, session])
   );
+
   return useMemo(() => searchCatalog(index, terms), [index, terms]);
 }

@@ -1,11 +1,13 @@
 import { useStore } from 'zustand';
 
+import { useUnresolvedLyrics } from '@/features/lyrics';
 import { useSession } from '@/lib/session';
 
 import {
   countChanges,
   describePendingMutation,
   describeRefusedMutation,
+  describeUnresolvedLyrics,
   type UnsyncedChange,
 } from '../services/unsyncedChanges';
 
@@ -33,8 +35,12 @@ export function useRejectedChanges(projectId?: string): UnsyncedChange[] {
     session.mutationQueue.store,
     (state) => state.refusedMutations
   );
+  const unresolvedLyrics = useUnresolvedLyrics();
   return filterByProject(
-    refusedMutations.map((mutation) => describeRefusedMutation(session, mutation)),
+    [
+      ...unresolvedLyrics.map((lyrics) => describeUnresolvedLyrics(session, lyrics)),
+      ...refusedMutations.map((mutation) => describeRefusedMutation(session, mutation)),
+    ],
     projectId
   );
 }

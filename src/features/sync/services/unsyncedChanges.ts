@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { discardUnresolvedLyrics, type UnresolvedLyrics } from '@/features/lyrics';
 import { i18n } from '@/lib/i18n';
 import type { Session } from '@/lib/session';
 import type { Mutation, RefusedMutation } from '@/lib/sync';
@@ -45,5 +46,20 @@ export function describeRefusedMutation(
     status: 'refused',
     explanation: i18n.t(mutation.reason, { ns: 'errors' }),
     discard: () => session.mutationQueue.dismissRefused(mutation.sequence),
+  };
+}
+
+export function describeUnresolvedLyrics(
+  session: Session,
+  { projectId, text, isRefused }: UnresolvedLyrics
+): UnsyncedChange {
+  const status = isRefused ? 'refused' : 'conflict';
+  return {
+    id: `lyrics/${projectId}`,
+    status,
+    orderingKey: projectId,
+    text,
+    explanation: i18n.t(`change.${status}Hint`, { ns: 'sync' }),
+    discard: () => discardUnresolvedLyrics(session, projectId),
   };
 }

@@ -18,7 +18,7 @@ const PROJECTS = [
 const INDEX = buildCatalogSearchIndex(
   buildCatalog(PROJECTS, [buildFolder('folder', null, { name: 'Winter EP' })], []),
   'owner',
-  new Map([['lyric-song', ['Nets on the rail', 'Don’t wait by the harbour, love']]])
+  new Map([['lyric-song', 'Nets on the rail\nDon’t wait by the harbour, love']])
 );
 
 function listResultIds(query: string): string[] {
