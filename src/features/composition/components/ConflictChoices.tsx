@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, copyText } from '@/components/ui';
-import type { ConflictChoice, LyricConflict } from '@/features/lyrics';
+import { getStoredLine, type ConflictChoice, type LyricConflict } from '@/features/lyrics';
 import { getWriter, type Writer } from '@/features/project';
+import { formatRelativeTime } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 
 import { useEditorContext } from '../hooks/EditorContext';
@@ -23,7 +24,7 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
   const { kind, localText, remoteText } = conflict;
   const { t } = useTranslation('composition');
   const { uid } = useSession();
-  const { participants } = useEditorContext();
+  const { editor, participants } = useEditorContext();
   const [selectedSide, setSelectedSide] = useState<Side>('local');
 
   const localTake = {
@@ -31,12 +32,16 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
     caption: t('conflict.yours'),
     text: localText,
   };
+  const remoteOwner =
+    remoteWriter?.id === uid
+      ? t('conflict.otherDevice')
+      : t('conflict.theirs', { name: getWriterName(remoteWriter) });
+  const storedLine = getStoredLine(editor.lyrics, conflict.lineIds[0] ?? '');
   const remoteTake = {
     writer: remoteWriter,
-    caption:
-      remoteWriter?.id === uid
-        ? t('conflict.otherDevice')
-        : t('conflict.theirs', { name: getWriterName(remoteWriter) }),
+    caption: storedLine
+      ? t('conflict.timedCaption', { caption: remoteOwner, time: formatRelativeTime(storedLine.updatedAt) })
+      : remoteOwner,
     text: remoteText,
   };
   const getChoice = (side: Side): { isSelected: boolean; onSelect: () => void } => ({

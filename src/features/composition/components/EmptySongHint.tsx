@@ -1,5 +1,4 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +19,7 @@ export function EmptySongHint(): ReactElement {
   }
 
   return (
-    <EmptyState icon={PenLine} title={t('empty.title')} message={t('empty.message')}>
+    <EmptyState title={t('empty.title')} message={t('empty.message')}>
       <Button
         variant="secondary"
         icon={ClipboardPaste}

@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, showToast, type SheetAction } from '@/components/ui';
 import {
+  captureUndo,
   deleteSection,
   duplicateSection,
   moveSection,
   setSectionKind,
-  undoEdit,
   useLyricOutline,
   type OutlineSection,
 } from '@/features/lyrics';
@@ -41,12 +41,13 @@ export function SectionMenu({ sectionId, onClose }: SectionMenuProps): ReactElem
   }
 
   function handleDelete(target: OutlineSection): void {
-    deleteSection(lyrics, target.id);
+    if (deleteSection(lyrics, target.id).status !== 'applied') return;
+    const undoDelete = captureUndo(lyrics);
     showToast({
       message: t('section.deleted', { section: getSectionLabel(target) }),
       action: {
         label: t('common:actions.undo'),
-        onPress: () => reportLimit(undoEdit(lyrics)),
+        onPress: () => reportLimit(undoDelete()),
       },
     });
   }

@@ -38,6 +38,7 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
       if (caretRequest.shouldFocus) {
         editor.focus.setState({ activeRowKey: rowKey });
         inputRef.current?.focus();
+        onTyped(caretRequest.lineId, getLine(editor.lyrics, caretRequest.lineId)?.text ?? '');
       }
     } else if (model.value !== text || model.lineId !== lineId) {
       const offset = model.mapCaretOffset(text);
@@ -46,7 +47,7 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
         requestCaret(editor, { lineId, offset }, false);
       }
     }
-  }, [caretRequest, editor, inputRef, lineId, model, rowKey, text]);
+  }, [caretRequest, editor, inputRef, lineId, model, onTyped, rowKey, text]);
 
   function handleChangeText(reportedText: string): void {
     const change = model.readChange(reportedText);

@@ -1,5 +1,5 @@
 import { isDraftVisible, type ReceivedDraft } from '@couplet/domain';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { getStoredLine, type VisibleLine } from '@/features/lyrics';
 import { useSession } from '@/lib/session';
@@ -11,6 +11,7 @@ interface LineText {
   text: string;
   /** Set while `text` is a co-writer's uncommitted draft. */
   draftWriterId: string | null;
+  /** Reports the text that the user's own key or command produced. */
   recordTypedText: (lineId: string, text: string) => void;
 }
 
@@ -34,7 +35,7 @@ export function useLineText(
     return () => clearTimeout(timer);
   }, [typedLine]);
 
-  const recordTypedText = (id: string, text: string): void => setTypedLine({ id, text });
+  const recordTypedText = useCallback((id: string, text: string) => setTypedLine({ id, text }), []);
 
   if (line && (isActive || line.hasLocalText)) {
     const isCommitDeferred =

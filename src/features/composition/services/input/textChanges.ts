@@ -1,6 +1,8 @@
 import { LINE_BREAK } from '@couplet/domain';
 import { clamp } from 'es-toolkit';
 
+import { countCommonPrefix, countCommonSuffix } from '@/features/lyrics';
+
 /** The range `start..end` of the previous text was replaced with `insertedText`. */
 export interface TextChange {
   start: number;
@@ -14,20 +16,6 @@ export interface PendingRewrite {
   staleText: string;
   /** The caret in the new value. */
   caretOffset: number;
-}
-
-function countCommonPrefix(first: string, second: string): number {
-  let length = 0;
-  while (length < first.length && first[length] === second[length]) length += 1;
-  return length;
-}
-
-function countCommonSuffix(first: string, second: string): number {
-  let length = 0;
-  while (length < first.length && first.at(-1 - length) === second.at(-1 - length)) {
-    length += 1;
-  }
-  return length;
 }
 
 /** The smallest change. Among repeated characters, the one nearest to `caretOffset`. */

@@ -61,9 +61,11 @@ export class CowriterTracker {
     });
   }
 
-  dispose(): void {
+  /** Forgets the co-writer until their next change. */
+  reset(): void {
     this.schedulePresenceExpiry.cancel();
     this.scheduleTypingExpiry.cancel();
+    this.setState(OFFLINE_STATE);
   }
 
   /** The drafts of lines that the co-writer has left, whose commits may be in flight. */

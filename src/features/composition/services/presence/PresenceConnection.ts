@@ -7,7 +7,7 @@ import type { Session } from '@/lib/session';
 
 import type { Editor } from '../../stores/editor';
 import { hasOnlineCowriter, setCowriterState } from '../../stores/presenceStore';
-import { CowriterTracker, OFFLINE_STATE } from './CowriterTracker';
+import { CowriterTracker } from './CowriterTracker';
 import {
   deleteOwnPresence,
   subscribeToPresence,
@@ -113,10 +113,13 @@ export class PresenceConnection {
         }
       },
     });
+    const unsubscribeFromConnection = this.session.connection.subscribe(({ isOnline }) => {
+      if (!isOnline) tracker.reset();
+    });
     return () => {
       unsubscribe();
-      tracker.dispose();
-      setCowriterState(store, writerId, OFFLINE_STATE);
+      unsubscribeFromConnection();
+      tracker.reset();
     };
   }
 }
