@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { LoadableView } from '@/components/ui';
 import { useLyrics, useLyricsLoadState } from '@/features/lyrics';
+import { useIsOnline } from '@/lib/session';
 
 import { EditorContext } from '../hooks/EditorContext';
 import { usePresenceConnection } from '../hooks/usePresenceConnection';
@@ -20,6 +21,7 @@ import { PresenceBar } from './PresenceBar';
 /** It must reach the bottom edge of the screen, from which the toolbar rises with the keyboard. */
 export function CompositionTab({ project }: { project: Project }): ReactElement {
   const { participants } = project;
+  const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const lyrics = useLyrics(project.id);
   const loadState = useLyricsLoadState(lyrics);
@@ -41,7 +43,8 @@ export function CompositionTab({ project }: { project: Project }): ReactElement 
   return (
     <EditorContext value={context}>
       <View style={styles.tab}>
-        <PresenceBar project={project} />
+        {/* Above a keyboard, a small phone has no room for both it and the offline banner. */}
+        {(isOnline || !isEditing) && <PresenceBar project={project} />}
         <View style={styles.tab}>
           <LoadableView loadable={loadState} skeleton={<LyricsSkeleton />}>
             {() => (

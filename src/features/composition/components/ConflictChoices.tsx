@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, copyText } from '@/components/ui';
-import { getStoredLine, type ConflictChoice, type LyricConflict } from '@/features/lyrics';
+import {
+  getStoredLine,
+  type ConflictChoice,
+  type LyricConflict,
+} from '@/features/lyrics';
 import { getWriter, type Writer } from '@/features/project';
 import { formatRelativeTime } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
@@ -40,7 +44,10 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
   const remoteTake = {
     writer: remoteWriter,
     caption: storedLine
-      ? t('conflict.timedCaption', { caption: remoteOwner, time: formatRelativeTime(storedLine.updatedAt) })
+      ? t('conflict.timedCaption', {
+          caption: remoteOwner,
+          time: formatRelativeTime(storedLine.updatedAt),
+        })
       : remoteOwner,
     text: remoteText,
   };

@@ -38,7 +38,10 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
       if (caretRequest.shouldFocus) {
         editor.focus.setState({ activeRowKey: rowKey });
         inputRef.current?.focus();
-        onTyped(caretRequest.lineId, getLine(editor.lyrics, caretRequest.lineId)?.text ?? '');
+        onTyped(
+          caretRequest.lineId,
+          getLine(editor.lyrics, caretRequest.lineId)?.text ?? ''
+        );
       }
     } else if (model.value !== text || model.lineId !== lineId) {
       const offset = model.mapCaretOffset(text);

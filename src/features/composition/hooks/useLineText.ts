@@ -35,7 +35,10 @@ export function useLineText(
     return () => clearTimeout(timer);
   }, [typedLine]);
 
-  const recordTypedText = useCallback((id: string, text: string) => setTypedLine({ id, text }), []);
+  const recordTypedText = useCallback(
+    (id: string, text: string) => setTypedLine({ id, text }),
+    []
+  );
 
   if (line && (isActive || line.hasLocalText)) {
     const isCommitDeferred =

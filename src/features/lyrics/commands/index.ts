@@ -3,4 +3,5 @@ export * from './resolveConflict';
 export * from './sectionCommands';
 export { getOutline } from './structure';
 export * from './textCommands';
+export { countCommonPrefix, countCommonSuffix } from './textRanges';
 export * from './undoCommands';

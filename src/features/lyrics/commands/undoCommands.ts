@@ -79,19 +79,21 @@ function findCaret(lyrics: Lyrics, groups: EditGroup[]): Caret | null {
   return { lineId: line.id, offset };
 }
 
-function revertLastStep(
+function revertStep(
   lyrics: Lyrics,
   source: keyof UndoHistory,
-  destination: keyof UndoHistory
+  destination: keyof UndoHistory,
+  step = lyrics.history.getState()[source].at(-1)
 ): CommandResult {
   const history = lyrics.history.getState();
-  const step = history[source].at(-1);
   const groups = step ? listRevertingGroups(lyrics, step) : [];
   const { undoableGroups, exceededLimit } = planGroups(lyrics, groups);
   if (exceededLimit) {
     return { status: 'limitExceeded', limit: exceededLimit };
   }
-  lyrics.history.setState({ [source]: history[source].slice(0, -1) });
+  lyrics.history.setState({
+    [source]: history[source].filter((other) => other !== step),
+  });
   if (groups.length === 0) {
     return UNCHANGED;
   }
@@ -110,9 +112,15 @@ function revertLastStep(
 
 /** Reverts the writer's own latest step with new edits, which pass the usual rev check. */
 export function undoEdit(lyrics: Lyrics): CommandResult {
-  return revertLastStep(lyrics, 'undoSteps', 'redoSteps');
+  return revertStep(lyrics, 'undoSteps', 'redoSteps');
+}
+
+/** For an Undo toast: the result reverts the step that is latest now, whatever follows it. */
+export function captureUndo(lyrics: Lyrics): () => CommandResult {
+  const step = lyrics.history.getState().undoSteps.at(-1);
+  return () => (step ? revertStep(lyrics, 'undoSteps', 'redoSteps', step) : UNCHANGED);
 }
 
 export function redoEdit(lyrics: Lyrics): CommandResult {
-  return revertLastStep(lyrics, 'redoSteps', 'undoSteps');
+  return revertStep(lyrics, 'redoSteps', 'undoSteps');
 }

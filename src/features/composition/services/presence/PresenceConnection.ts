@@ -113,9 +113,11 @@ export class PresenceConnection {
         }
       },
     });
-    const unsubscribeFromConnection = this.session.connection.subscribe(({ isOnline }) => {
-      if (!isOnline) tracker.reset();
-    });
+    const unsubscribeFromConnection = this.session.connection.subscribe(
+      ({ isOnline }) => {
+        if (!isOnline) tracker.reset();
+      }
+    );
     return () => {
       unsubscribe();
       unsubscribeFromConnection();
