@@ -57,6 +57,7 @@ export function WorkspaceTabs({ project }: { project: Project }): ReactElement {
           ({ name, Content }) => (
             <NativeScreen
               key={name}
+              enabled
               activityState={name === activeName ? ATTACHED : DETACHED}
               aria-hidden={name !== activeName}
               style={StyleSheet.absoluteFill}
