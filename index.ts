@@ -6,6 +6,7 @@ import { netInfoConnectivity } from '@/production/connectivity';
 import { documentFiles } from '@/production/documentFiles';
 import { connectToFirebase } from '@/production/firebaseConnection';
 import { createGoogleSignIn } from '@/production/googleSignIn';
+import { nativePdfExporter } from '@/production/pdfExporter';
 import {
   createCurrentUserCaller,
   createSignedUrlMediaStore,
@@ -23,6 +24,7 @@ registerRootComponent(
       documentFiles
     ),
     openSystemSettings: openSettings,
+    pdf: nativePdfExporter,
     socialSignIn: createGoogleSignIn(),
   })
 );

@@ -8,6 +8,7 @@ import type { AppDependencies } from '@/lib/dependencies';
 import { createAuthPersistence } from '@/production/authPersistence';
 import { netInfoConnectivity } from '@/production/connectivity';
 import { documentFiles } from '@/production/documentFiles';
+import { nativePdfExporter } from '@/production/pdfExporter';
 
 import { DEV_PORTS, FIREBASE_OPTIONS, LOOPBACK_HOST } from '../emulatorProject';
 import { createFakeSocialSignIn } from '../fakes/createFakeSocialSignIn';
@@ -37,6 +38,7 @@ export function createPhoneDependencies(): AppDependencies {
     mediaStore: createDevMediaStore(firebase, documentFiles, writeTemporaryFile),
     openSystemSettings: openSettings,
     connectivity: netInfoConnectivity,
+    pdf: nativePdfExporter,
     socialSignIn: createFakeSocialSignIn(),
   };
 }

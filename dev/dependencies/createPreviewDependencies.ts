@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/lib/dependencies';
 
 import { DEV_PORTS, FIREBASE_OPTIONS, type EmulatorPorts } from '../emulatorProject';
 import { browserConnectivity } from '../fakes/browserConnectivity';
+import { browserPdfExporter } from '../fakes/browserPdfExporter';
 import { createBrowserFiles } from '../fakes/createBrowserFiles';
 import { createFakeSocialSignIn } from '../fakes/createFakeSocialSignIn';
 import { connectToEmulators } from './connectToEmulators';
@@ -34,6 +35,7 @@ export function createPreviewDependencies(): AppDependencies {
     openSystemSettings: async () =>
       showToast({ message: 'On a phone, this opens Settings.' }),
     connectivity: browserConnectivity,
+    pdf: browserPdfExporter,
     socialSignIn: createFakeSocialSignIn(),
   };
 }

@@ -4,6 +4,7 @@ export { ProjectPickerSheet } from './components/ProjectPickerSheet';
 export { ProjectRoute } from './components/ProjectRoute';
 export { WriterAvatar } from './components/WriterAvatar';
 export { useIsProjectOnServer, useProject, useProjects } from './hooks/useProjects';
+export { renderLyricsHtml } from './services/lyricsHtml';
 export { getSectionLabel, listDetailLabels } from './services/projectLabels';
 export {
   createProject,

@@ -1,5 +1,6 @@
 import type { FirebaseConnection } from '@/lib/firebase';
 import type { LocalFiles, MediaStore } from '@/lib/media';
+import type { PdfExporter } from '@/lib/pdf';
 
 export interface Connectivity {
   /** Calls `listener` with the current state and after each change. Returns the unsubscriber. */
@@ -19,6 +20,7 @@ export interface AppDependencies {
   mediaStore: MediaStore;
   /** Opens this app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
+  pdf: PdfExporter;
   /** `null` when no provider is configured. */
   socialSignIn: SocialSignIn | null;
 }

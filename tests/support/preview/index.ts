@@ -5,3 +5,4 @@ export * from './captureScene';
 export * from './fixtures';
 export { goOffline, goOnline, restartApp, setBackendReachable } from './network';
 export { readDocumentAs } from './authStorage';
+export * from './sharedPdf';

@@ -1,3 +1,4 @@
 export * from '../backend';
 export * from './createFakeConnectivity';
 export * from './renderApp';
+export * from './createFakePdfExporter';

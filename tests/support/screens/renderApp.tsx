@@ -15,6 +15,7 @@ import { createUniqueId, type TestAccount } from '../backend';
 import { createMemoryFiles, writeTemporaryFile } from '../createMemoryFiles';
 import { getTestPorts } from '../emulatorPorts';
 import { createFakeConnectivity } from './createFakeConnectivity';
+import { createFakePdfExporter } from './createFakePdfExporter';
 
 interface RenderAppOptions {
   /** Without a user, the app starts signed out. */
@@ -57,6 +58,7 @@ export async function renderApp({
     localFiles: createMemoryFiles(),
     mediaStore: createFakeMediaStore(createMemoryFiles(), writeTemporaryFile),
     openSystemSettings: jest.fn(),
+    pdf: createFakePdfExporter(),
     socialSignIn: createFakeSocialSignIn(),
     ...overrides,
   };
