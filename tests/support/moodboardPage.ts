@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+interface PickedFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+export function getAudioTabPath(projectId: string): string {
+  return `/project/${projectId}?tab=audio`;
+}
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function chooseAddAction(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Add to the mood board');
+  await pressButton(page, name);
+}
+
+export async function pickFile(page: Page, openPicker: () => Promise<void>, file: PickedFile): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  await chooser.setFiles(file);
+}
