@@ -84,6 +84,11 @@ module.exports = {
       ['<rootDir>/tests/functions/**/*.test.ts'],
       EMULATOR_SET_UP
     ),
+    defineNodeProject(
+      'storage',
+      ['<rootDir>/tests/storage/**/*.test.ts'],
+      EMULATOR_SET_UP
+    ),
     defineNativeProject('ios', iosPreset, SCREEN_TESTS, EMULATOR_SET_UP),
     defineNativeProject('android', androidPreset, SCREEN_TESTS, EMULATOR_SET_UP),
   ],

@@ -4,8 +4,20 @@ import { LIMITS } from '@couplet/domain';
 
 import { synthesizeMelody } from '../../dev/media/synthesizeAudio';
 import { fillMoodBoard } from '../../dev/seed/moodboard';
-import { chooseAddAction, getAudioTabPath, pickFile, pressButton } from '../support/moodboardPage';
-import { createSharedProject, expect, goOffline, goOnline, restartApp, test } from '../support/preview';
+import {
+  chooseAddAction,
+  getAudioTabPath,
+  pickFile,
+  pressButton,
+} from '../support/moodboardPage';
+import {
+  createSharedProject,
+  expect,
+  goOffline,
+  goOnline,
+  restartApp,
+  test,
+} from '../support/preview';
 
 const LOCATION_MARKER = 'GPS 48.8584 N 2.2945 E';
 
@@ -13,10 +25,17 @@ const LOCATION_MARKER = 'GPS 48.8584 N 2.2945 E';
 function buildPhotoWithLocation(): Buffer {
   const jpeg = readFileSync('dev/media/porchLight.jpg');
   const exif = Buffer.from(`Exif\0\0${LOCATION_MARKER}`);
-  return Buffer.concat([jpeg.subarray(0, 2), Buffer.from([0xff, 0xe1, 0, exif.length + 2]), exif, jpeg.subarray(2)]);
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.from([0xff, 0xe1, 0, exif.length + 2]),
+    exif,
+    jpeg.subarray(2),
+  ]);
 }
 
-test('a co-writer’s track plays on across tabs, and offline once downloaded', async ({ openApp }) => {
+test('a co-writer’s track plays on across tabs, and offline once downloaded', async ({
+  openApp,
+}) => {
   const { project, owner, cowriter } = await createSharedProject();
   await fillMoodBoard(project.id, owner, cowriter);
   const page = await openApp(owner, getAudioTabPath(project.id));
@@ -35,7 +54,9 @@ test('a co-writer’s track plays on across tabs, and offline once downloaded', 
   await expect(position).toHaveAttribute('aria-valuenow', /^[1-9]/);
 });
 
-test('a track recorded offline survives a restart and moves to the board when replaced', async ({ openApp }) => {
+test('a track recorded offline survives a restart and moves to the board when replaced', async ({
+  openApp,
+}) => {
   const { project, owner, cowriter } = await createSharedProject();
   const page = await openApp(owner, getAudioTabPath(project.id));
   await expect(page.getByText('Add the main track')).toBeVisible();
@@ -60,8 +81,12 @@ test('a track recorded offline survives a restart and moves to the board when re
 
   const cowriterPage = await openApp(cowriter, getAudioTabPath(project.id));
   await expect(cowriterPage.getByRole('button', { name: 'Play TAKE 3' })).toBeDisabled();
-  await expect(cowriterPage.getByRole('button', { name: /^Options for Take/ })).toBeVisible();
-  await expect(cowriterPage.getByText('Not here yet. It’s still on Odile’s phone.')).toHaveCount(2);
+  await expect(
+    cowriterPage.getByRole('button', { name: /^Options for Take/ })
+  ).toBeVisible();
+  await expect(
+    cowriterPage.getByText('Not here yet. It’s still on Odile’s phone.')
+  ).toHaveCount(2);
 });
 
 test('a writer adds, reorders and removes notes and links', async ({ openApp }) => {
@@ -69,7 +94,8 @@ test('a writer adds, reorders and removes notes and links', async ({ openApp }) 
   const page = await openApp(owner, getAudioTabPath(project.id));
   const noteMenu = page.getByRole('button', { name: 'Options for Half time' });
   const linkMenu = page.getByRole('button', { name: 'Options for example.com' });
-  const isNoteFirst = async () => (await noteMenu.boundingBox())!.x < (await linkMenu.boundingBox())!.x;
+  const isNoteFirst = async () =>
+    (await noteMenu.boundingBox())!.x < (await linkMenu.boundingBox())!.x;
 
   await chooseAddAction(page, 'Note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Half time');
@@ -96,10 +122,19 @@ test('a writer adds, reorders and removes notes and links', async ({ openApp }) 
 test('a photo loses its location, and one over 10 MB is refused', async ({ openApp }) => {
   const { project, owner } = await createSharedProject();
   const page = await openApp(owner, getAudioTabPath(project.id));
-  const photo = { name: 'IMG_1.JPG', mimeType: 'image/jpeg', buffer: buildPhotoWithLocation() };
+  const photo = {
+    name: 'IMG_1.JPG',
+    mimeType: 'image/jpeg',
+    buffer: buildPhotoWithLocation(),
+  };
 
-  await pickFile(page, () => chooseAddAction(page, 'Photo'), { ...photo, buffer: Buffer.concat([photo.buffer], LIMITS.imageByteCount + 1) });
-  await expect(page.getByText('That picture is 10.1 MB. Pictures can be up to 10 MB.')).toBeVisible();
+  await pickFile(page, () => chooseAddAction(page, 'Photo'), {
+    ...photo,
+    buffer: Buffer.concat([photo.buffer], LIMITS.imageByteCount + 1),
+  });
+  await expect(
+    page.getByText('That picture is 10.1 MB. Pictures can be up to 10 MB.')
+  ).toBeVisible();
   await pickFile(page, () => chooseAddAction(page, 'Photo'), photo);
   await pressButton(page, 'View photo from Odile');
 

@@ -12,10 +12,19 @@ import {
 import { createFakeObjectStorage } from '../../dev/fakes/createFakeObjectStorage';
 import { createDevFunctions } from '../../dev/functions/createDevFunctions';
 import { buildMediaFile } from '../support/buildMediaFile';
-import { createCallAs, createSharedProject, expectRefusal, getStoredDocument, type Caller, type SharedProject } from '../support/functions';
+import {
+  createCallAs,
+  createSharedProject,
+  expectRefusal,
+  getStoredDocument,
+  type Caller,
+  type SharedProject,
+} from '../support/functions';
 
 const byteCountByKey = new Map<string, number>();
-const callAs = createCallAs(createDevFunctions({ objectStorage: createFakeObjectStorage(byteCountByKey) }));
+const callAs = createCallAs(
+  createDevFunctions({ objectStorage: createFakeObjectStorage(byteCountByKey) })
+);
 let shared: SharedProject;
 let projectId: string;
 
@@ -24,8 +33,16 @@ beforeAll(async () => {
   projectId = shared.project.id;
 });
 
-function createAsset(caller: Caller, fields: Partial<MediaFile> = {}, privateAssetId: string | null = null) {
-  return callAs(caller, createMediaAssetCallable, { projectId, file: buildMediaFile(fields), privateAssetId });
+function createAsset(
+  caller: Caller,
+  fields: Partial<MediaFile> = {},
+  privateAssetId: string | null = null
+) {
+  return callAs(caller, createMediaAssetCallable, {
+    projectId,
+    file: buildMediaFile(fields),
+    privateAssetId,
+  });
 }
 
 test('a repeated request returns the first asset', async () => {
@@ -37,7 +54,10 @@ test('a repeated request returns the first asset', async () => {
 test('the server sets the owner and the upload state, whatever the request says', async () => {
   const claimedFields = { name: 'Take', ownerId: shared.owner.id, uploadState: 'done' };
 
-  expect(await createAsset(shared.cowriter, claimedFields)).toMatchObject({ ownerId: shared.cowriter.id, uploadState: 'local' });
+  expect(await createAsset(shared.cowriter, claimedFields)).toMatchObject({
+    ownerId: shared.cowriter.id,
+    uploadState: 'local',
+  });
 });
 
 test('a stranger cannot add an asset', async () => {
@@ -50,7 +70,10 @@ test.each([
   { mime: 'audio/wav', byteCount: 0 },
   { mime: 'text/html', byteCount: 10 },
 ])('refuses $byteCount bytes of $mime', async (fields) => {
-  await expectRefusal(createAsset(shared.owner, fields as Partial<MediaFile>), 'invalidRequest');
+  await expectRefusal(
+    createAsset(shared.owner, fields as Partial<MediaFile>),
+    'invalidRequest'
+  );
 });
 
 test('an uploaded private asset is copied without another upload', async () => {
@@ -72,31 +95,49 @@ test('another user’s private asset is not copied', async () => {
 
 test('an asset is done only once its object exists', async () => {
   const { id: assetId, byteCount } = await createAsset(shared.owner);
-  const completeUpload = () => callAs(shared.owner, completeMediaUploadCallable, { projectId, assetId });
+  const completeUpload = () =>
+    callAs(shared.owner, completeMediaUploadCallable, { projectId, assetId });
   await expectRefusal(completeUpload(), 'uploadIncomplete');
 
   byteCountByKey.set(`projects/${projectId}/${assetId}`, byteCount);
   await completeUpload();
 
-  expect(await getStoredDocument(COLLECTIONS.sharedMediaAssets(projectId), assetId)).toMatchObject({ uploadState: 'done' });
+  expect(
+    await getStoredDocument(COLLECTIONS.sharedMediaAssets(projectId), assetId)
+  ).toMatchObject({ uploadState: 'done' });
 });
 
 test('a co-writer gets no download URL before the upload', async () => {
   const { id: assetId } = await createAsset(shared.owner);
 
-  expect(await callAs(shared.cowriter, createMediaDownloadUrlCallable, { projectId, assetId })).toEqual({ url: null });
+  expect(
+    await callAs(shared.cowriter, createMediaDownloadUrlCallable, { projectId, assetId })
+  ).toEqual({ url: null });
 });
 
 test('only whoever added an asset uploads its file', async () => {
   const { id: assetId, mime, byteCount } = await createAsset(shared.cowriter);
 
-  await expectRefusal(callAs(shared.owner, createMediaUploadUrlCallable, { projectId, assetId, mime, byteCount }), 'notAddedByCaller');
+  await expectRefusal(
+    callAs(shared.owner, createMediaUploadUrlCallable, {
+      projectId,
+      assetId,
+      mime,
+      byteCount,
+    }),
+    'notAddedByCaller'
+  );
 });
 
 test('only whoever added an asset renames it', async () => {
   const { id: assetId } = await createAsset(shared.cowriter);
   const request = { projectId, assetId, name: ' Hook ' };
 
-  await expectRefusal(callAs(shared.owner, renameMediaAssetCallable, request), 'notAddedByCaller');
-  expect(await callAs(shared.cowriter, renameMediaAssetCallable, request)).toMatchObject({ name: 'Hook' });
+  await expectRefusal(
+    callAs(shared.owner, renameMediaAssetCallable, request),
+    'notAddedByCaller'
+  );
+  expect(await callAs(shared.cowriter, renameMediaAssetCallable, request)).toMatchObject({
+    name: 'Hook',
+  });
 });

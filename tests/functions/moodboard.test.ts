@@ -33,7 +33,14 @@ beforeEach(async () => {
 });
 
 function saveItem(caller: Profile, fields: Partial<MoodItemContent> = {}) {
-  const item: MoodItemContent = { id: 'item-1', kind: 'note', text: 'Slower', url: null, position: 'a0', ...fields };
+  const item: MoodItemContent = {
+    id: 'item-1',
+    kind: 'note',
+    text: 'Slower',
+    url: null,
+    position: 'a0',
+    ...fields,
+  };
   return callAs(caller, saveMoodItemCallable, { projectId, item });
 }
 
@@ -44,7 +51,11 @@ async function addClip(caller: Profile) {
 }
 
 function setMainTrack(caller: Profile, mediaId: string | null) {
-  return callAs(caller, setMainTrackCallable, { projectId, mediaId, replacedPosition: 'a1' });
+  return callAs(caller, setMainTrackCallable, {
+    projectId,
+    mediaId,
+    replacedPosition: 'a1',
+  });
 }
 
 function removeItem(caller: Profile, itemId = 'item-1') {
@@ -58,7 +69,9 @@ function listItems() {
 test('a link gets https and is credited to the caller', async () => {
   await saveItem(shared.cowriter, { kind: 'link', text: null, url: ' example.com/x ' });
 
-  expect(await listItems()).toMatchObject([{ url: 'https://example.com/x', addedBy: shared.cowriter.id }]);
+  expect(await listItems()).toMatchObject([
+    { url: 'https://example.com/x', addedBy: shared.cowriter.id },
+  ]);
 });
 
 test.each<[string, Partial<MoodItemContent>]>([
@@ -83,7 +96,11 @@ test('even the project’s owner cannot edit a co-writer’s note', async () => 
 test('any member reorders the board', async () => {
   await saveItem(shared.owner);
 
-  await callAs(shared.cowriter, moveMoodItemCallable, { projectId, itemId: 'item-1', position: 'a5' });
+  await callAs(shared.cowriter, moveMoodItemCallable, {
+    projectId,
+    itemId: 'item-1',
+    position: 'a5',
+  });
 
   expect(await listItems()).toMatchObject([{ position: 'a5', addedBy: shared.owner.id }]);
 });
@@ -111,7 +128,9 @@ test('replacing the main track moves the old one to the board', async () => {
   const project = await setMainTrack(shared.cowriter, newTrack.id);
 
   expect(project.mainAudioId).toBe(newTrack.id);
-  expect(await listItems()).toMatchObject([{ mediaId: oldTrack.id, addedBy: shared.owner.id }]);
+  expect(await listItems()).toMatchObject([
+    { mediaId: oldTrack.id, addedBy: shared.owner.id },
+  ]);
 });
 
 test('a late removal does not delete a clip that became the main track', async () => {
@@ -120,11 +139,17 @@ test('a late removal does not delete a clip that became the main track', async (
 
   await removeItem(shared.cowriter, clip.id);
 
-  expect(await listStoredDocuments(COLLECTIONS.sharedMediaAssets(projectId))).toEqual([clip]);
+  expect(await listStoredDocuments(COLLECTIONS.sharedMediaAssets(projectId))).toEqual([
+    clip,
+  ]);
 });
 
 test('an image cannot be the main track', async () => {
-  const image = await storeUploadedAsset(shared.owner, projectId, buildMediaFile({ mime: 'image/png' }));
+  const image = await storeUploadedAsset(
+    shared.owner,
+    projectId,
+    buildMediaFile({ mime: 'image/png' })
+  );
 
   await expectRefusal(setMainTrack(shared.owner, image.id), 'invalidRequest');
 });
@@ -135,9 +160,17 @@ test('a duplicate keeps the main track and the board', async () => {
   await saveItem(shared.owner);
   const duplicateId = createUniqueId();
 
-  const duplicate = await callAs(shared.cowriter, duplicateProjectCallable, { projectId, duplicateId, title: 'Copy' });
+  const duplicate = await callAs(shared.cowriter, duplicateProjectCallable, {
+    projectId,
+    duplicateId,
+    title: 'Copy',
+  });
 
   expect(duplicate.mainAudioId).toBe(track.id);
-  expect(await listStoredDocuments(COLLECTIONS.moodItems(duplicateId))).toEqual(await listItems());
-  expect(await listStoredDocuments(COLLECTIONS.sharedMediaAssets(duplicateId))).toEqual([{ ...track, projectId: duplicateId }]);
+  expect(await listStoredDocuments(COLLECTIONS.moodItems(duplicateId))).toEqual(
+    await listItems()
+  );
+  expect(await listStoredDocuments(COLLECTIONS.sharedMediaAssets(duplicateId))).toEqual([
+    { ...track, projectId: duplicateId },
+  ]);
 });

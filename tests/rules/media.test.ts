@@ -2,7 +2,15 @@ import { buildMediaAsset, COLLECTIONS, LIMITS } from '@couplet/domain';
 import { deleteDoc, setDoc } from 'firebase/firestore';
 
 import { buildMediaFile } from '../support/buildMediaFile';
-import { createSharedProject, expectAllowed, expectDenied, getDocumentAs, getUserByRole, type Caller, type SharedProject } from '../support/rules';
+import {
+  createSharedProject,
+  expectAllowed,
+  expectDenied,
+  getDocumentAs,
+  getUserByRole,
+  type Caller,
+  type SharedProject,
+} from '../support/rules';
 
 let shared: SharedProject;
 
@@ -15,8 +23,17 @@ function getAssetRef(user: Caller | null) {
 }
 
 function buildPrivateAsset() {
-  const file = buildMediaFile({ id: 'asset-1', mime: 'audio/mp4', durationSeconds: 4.2, waveform: [0, 100] });
-  return buildMediaAsset(file, { ownerId: shared.owner.id, projectId: null, createdAt: Date.now() });
+  const file = buildMediaFile({
+    id: 'asset-1',
+    mime: 'audio/mp4',
+    durationSeconds: 4.2,
+    waveform: [0, 100],
+  });
+  return buildMediaAsset(file, {
+    ownerId: shared.owner.id,
+    projectId: null,
+    createdAt: Date.now(),
+  });
 }
 
 test('a user saves, updates and deletes their private asset', async () => {
@@ -27,12 +44,15 @@ test('a user saves, updates and deletes their private asset', async () => {
   await expectAllowed(deleteDoc(ref));
 });
 
-test.each(['cowriter', 'stranger', 'signedOut'] as const)('%s cannot write another user’s private asset', async (role) => {
-  const ref = getAssetRef(getUserByRole(shared, role));
+test.each(['cowriter', 'stranger', 'signedOut'] as const)(
+  '%s cannot write another user’s private asset',
+  async (role) => {
+    const ref = getAssetRef(getUserByRole(shared, role));
 
-  await expectDenied(setDoc(ref, buildPrivateAsset()));
-  await expectDenied(deleteDoc(ref));
-});
+    await expectDenied(setDoc(ref, buildPrivateAsset()));
+    await expectDenied(deleteDoc(ref));
+  }
+);
 
 test.each([
   { ownerId: 'someone-else' },
@@ -42,5 +62,7 @@ test.each([
   { name: 'a'.repeat(LIMITS.titleLength + 1) },
   { path: 'projects/other/asset' },
 ])('a private asset with %j is denied', async (fields) => {
-  await expectDenied(setDoc(getAssetRef(shared.owner), { ...buildPrivateAsset(), ...fields }));
+  await expectDenied(
+    setDoc(getAssetRef(shared.owner), { ...buildPrivateAsset(), ...fields })
+  );
 });

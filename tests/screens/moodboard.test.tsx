@@ -15,7 +15,9 @@ async function renderAudioTab() {
 
 test('a recording whose upload failed is uploaded by Retry', async () => {
   const { mediaStore } = await renderAudioTab();
-  const put = jest.spyOn(mediaStore, 'put').mockRejectedValueOnce(new Error('status 503'));
+  const put = jest
+    .spyOn(mediaStore, 'put')
+    .mockRejectedValueOnce(new Error('status 503'));
   await pressButton('Record');
   await screen.findByText(/^0:(?!00)/);
   await pressButton('Stop and save');

@@ -3,10 +3,19 @@ import { createMediaAssetCallable, setMainTrackCallable } from '@couplet/domain'
 import { fillMoodBoard } from '../../dev/seed/moodboard';
 import { buildMediaFile } from '../support/buildMediaFile';
 import { chooseAddAction, getAudioTabPath, pressButton } from '../support/moodboardPage';
-import { callAs, captureScene, createSharedProject, expect, goOffline, test } from '../support/preview';
+import {
+  callAs,
+  captureScene,
+  createSharedProject,
+  expect,
+  goOffline,
+  test,
+} from '../support/preview';
 
 test('Audio & Mood with a track and a board', async ({ openApp }) => {
-  const { project, owner, cowriter } = await createSharedProject({ title: 'Porch Light' });
+  const { project, owner, cowriter } = await createSharedProject({
+    title: 'Porch Light',
+  });
   await fillMoodBoard(project.id, owner, cowriter);
   const page = await openApp(owner, getAudioTabPath(project.id));
   const position = page.getByRole('slider', { name: 'Playback position' });
@@ -23,7 +32,9 @@ test('Audio & Mood with a track and a board', async ({ openApp }) => {
   await captureScene(page, 'moodboard-image');
   await pressButton(page, 'Close');
   await pressButton(page, 'Options for Bridge tune');
-  await expect(page.getByRole('button', { name: 'Make it the main track' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Make it the main track' })
+  ).toBeVisible();
   await captureScene(page, 'moodboard-item-menu');
   await pressButton(page, 'Move to the top');
 
@@ -56,10 +67,24 @@ test('an empty tab, the link form and a recording', async ({ openApp }) => {
 
 test('a track that is not uploaded, and a denied microphone', async ({ openApp }) => {
   const { project, owner, cowriter } = await createSharedProject();
-  const file = buildMediaFile({ name: 'Final mix with the new bridge and the louder vocal, second bounce, do not share', mime: 'audio/mpeg', durationSeconds: 188 });
-  await callAs(cowriter, createMediaAssetCallable, { projectId: project.id, file, privateAssetId: null });
-  await callAs(cowriter, setMainTrackCallable, { projectId: project.id, mediaId: file.id, replacedPosition: 'a0' });
-  const page = await openApp(owner, getAudioTabPath(project.id), { microphone: 'denied' });
+  const file = buildMediaFile({
+    name: 'Final mix with the new bridge and the louder vocal, second bounce, do not share',
+    mime: 'audio/mpeg',
+    durationSeconds: 188,
+  });
+  await callAs(cowriter, createMediaAssetCallable, {
+    projectId: project.id,
+    file,
+    privateAssetId: null,
+  });
+  await callAs(cowriter, setMainTrackCallable, {
+    projectId: project.id,
+    mediaId: file.id,
+    replacedPosition: 'a0',
+  });
+  const page = await openApp(owner, getAudioTabPath(project.id), {
+    microphone: 'denied',
+  });
   await expect(page.getByText(/still on Caleb’s phone/)).toBeVisible();
   await captureScene(page, 'moodboard-not-uploaded');
 

@@ -49,25 +49,39 @@ beforeEach(async () => {
 });
 
 function createStore(user: Profile): MediaStore {
-  return createSignedUrlMediaStore((contract, request) => callAs(user, contract, request), {
-    uploadFile: async (_uri, { url, headers }) => {
-      const response = await fetch(url, { method: 'PUT', headers, body: AUDIO });
-      expect(response.status).toBe(200);
-    },
-  });
+  return createSignedUrlMediaStore(
+    (contract, request) => callAs(user, contract, request),
+    {
+      uploadFile: async (_uri, { url, headers }) => {
+        const response = await fetch(url, { method: 'PUT', headers, body: AUDIO });
+        expect(response.status).toBe(200);
+      },
+    }
+  );
 }
 
 function createAsset(user: Profile, privateAssetId: string | null = null) {
-  return callAs(user, createMediaAssetCallable, { projectId, file: buildMediaFile(CONTENT), privateAssetId });
+  return callAs(user, createMediaAssetCallable, {
+    projectId,
+    file: buildMediaFile(CONTENT),
+    privateAssetId,
+  });
 }
 
 async function uploadSharedAudio(user: Profile): Promise<string> {
   const asset = await createAsset(user);
-  return (await createStore(user).put('file:///take.wav', { ...asset, onProgress: jest.fn() })).id;
+  return (
+    await createStore(user).put('file:///take.wav', { ...asset, onProgress: jest.fn() })
+  ).id;
 }
 
 async function uploadPrivateAudio(user: Profile): Promise<string> {
-  const meta = { ...CONTENT, id: createUniqueId(), projectId: null, onProgress: jest.fn() };
+  const meta = {
+    ...CONTENT,
+    id: createUniqueId(),
+    projectId: null,
+    onProgress: jest.fn(),
+  };
   return (await createStore(user).put('file:///hum.wav', meta)).id;
 }
 
@@ -78,28 +92,43 @@ async function expectAudio(url: string | null): Promise<void> {
 
 async function signUpload() {
   const { id: assetId } = await createAsset(shared.owner);
-  return callAs(shared.owner, createMediaUploadUrlCallable, { ...CONTENT, projectId, assetId });
+  return callAs(shared.owner, createMediaUploadUrlCallable, {
+    ...CONTENT,
+    projectId,
+    assetId,
+  });
 }
 
 test('a co-writer downloads what the owner uploaded', async () => {
   const assetId = await uploadSharedAudio(shared.owner);
 
-  expect(await getStoredDocument(COLLECTIONS.sharedMediaAssets(projectId), assetId)).toMatchObject({ uploadState: 'done' });
+  expect(
+    await getStoredDocument(COLLECTIONS.sharedMediaAssets(projectId), assetId)
+  ).toMatchObject({ uploadState: 'done' });
   await expectAudio(await createStore(shared.cowriter).getUrl(assetId, projectId));
 });
 
 test('a stranger gets no URL', async () => {
   const assetId = await uploadSharedAudio(shared.owner);
 
-  await expectRefusal(createStore(shared.stranger).getUrl(assetId, projectId), 'notMember');
+  await expectRefusal(
+    createStore(shared.stranger).getUrl(assetId, projectId),
+    'notMember'
+  );
 });
 
 test('a removed member gets no URL, even for their own upload', async () => {
   const assetId = await uploadSharedAudio(shared.cowriter);
 
-  await callAs(shared.owner, removeMemberCallable, { projectId, memberId: shared.cowriter.id });
+  await callAs(shared.owner, removeMemberCallable, {
+    projectId,
+    memberId: shared.cowriter.id,
+  });
 
-  await expectRefusal(createStore(shared.cowriter).getUrl(assetId, projectId), 'notMember');
+  await expectRefusal(
+    createStore(shared.cowriter).getUrl(assetId, projectId),
+    'notMember'
+  );
 });
 
 test('a co-writer gets no URL for a private asset', async () => {
@@ -109,21 +138,36 @@ test('a co-writer gets no URL for a private asset', async () => {
 });
 
 test('the object is not readable without the signature', async () => {
-  const url = await createStore(shared.owner).getUrl(await uploadSharedAudio(shared.owner), projectId);
+  const url = await createStore(shared.owner).getUrl(
+    await uploadSharedAudio(shared.owner),
+    projectId
+  );
 
   expect((await fetch(url!.replace(/\?.*/, ''))).status).toBe(403);
 });
 
 test('the server signs no upload over the limit', async () => {
-  const request = { ...CONTENT, byteCount: LIMITS.audioByteCount + 1, projectId: null, assetId: 'asset-1' };
+  const request = {
+    ...CONTENT,
+    byteCount: LIMITS.audioByteCount + 1,
+    projectId: null,
+    assetId: 'asset-1',
+  };
 
-  await expectRefusal(callAs(shared.owner, createMediaUploadUrlCallable, request), 'invalidRequest');
+  await expectRefusal(
+    callAs(shared.owner, createMediaUploadUrlCallable, request),
+    'invalidRequest'
+  );
 });
 
 test('storage refuses a body that is larger than the signed size', async () => {
   const { url, headers, path } = await signUpload();
 
-  const response = await fetch(url, { method: 'PUT', headers, body: Buffer.alloc(AUDIO.length + 1) });
+  const response = await fetch(url, {
+    method: 'PUT',
+    headers,
+    body: Buffer.alloc(AUDIO.length + 1),
+  });
 
   expect(response.status).toBe(403);
   expect(await objectStorage.getByteCount(path)).toBeNull();
@@ -132,7 +176,11 @@ test('storage refuses a body that is larger than the signed size', async () => {
 test('storage refuses another type than the signed one', async () => {
   const { url } = await signUpload();
 
-  const response = await fetch(url, { method: 'PUT', headers: { 'Content-Type': 'text/html' }, body: AUDIO });
+  const response = await fetch(url, {
+    method: 'PUT',
+    headers: { 'Content-Type': 'text/html' },
+    body: AUDIO,
+  });
 
   expect(response.status).toBe(403);
 });
@@ -151,14 +199,21 @@ test('a duplicate has its own copy of each object', async () => {
   const assetId = await uploadSharedAudio(shared.owner);
   const duplicateId = createUniqueId();
 
-  await callAs(shared.cowriter, duplicateProjectCallable, { projectId, duplicateId, title: 'Copy' });
+  await callAs(shared.cowriter, duplicateProjectCallable, {
+    projectId,
+    duplicateId,
+    title: 'Copy',
+  });
 
   await expectAudio(await createStore(shared.cowriter).getUrl(assetId, duplicateId));
 });
 
 test('removing a clip removes its object', async () => {
   const itemId = await uploadSharedAudio(shared.owner);
-  await callAs(shared.owner, saveMoodItemCallable, { projectId, item: { id: itemId, kind: 'audio', text: null, url: null, position: 'a0' } });
+  await callAs(shared.owner, saveMoodItemCallable, {
+    projectId,
+    item: { id: itemId, kind: 'audio', text: null, url: null, position: 'a0' },
+  });
 
   await callAs(shared.owner, removeMoodItemCallable, { projectId, itemId });
 
@@ -166,7 +221,10 @@ test('removing a clip removes its object', async () => {
 });
 
 test('the purge removes the project’s objects', async () => {
-  await Promise.all([uploadSharedAudio(shared.owner), uploadSharedAudio(shared.cowriter)]);
+  await Promise.all([
+    uploadSharedAudio(shared.owner),
+    uploadSharedAudio(shared.cowriter),
+  ]);
   await updateStoredDocument(COLLECTIONS.projects, projectId, { deletedAt: 1 });
   expect(await objectStorage.listKeys(`projects/${projectId}/`)).toHaveLength(2);
 

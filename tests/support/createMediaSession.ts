@@ -11,5 +11,9 @@ import { createMemoryFiles, writeTemporaryFile } from './createMemoryFiles';
 export function createMediaSession(uid: string = randomUUID()): Session {
   const localFiles = createMemoryFiles();
   const mediaStore = createFakeMediaStore(localFiles, writeTemporaryFile);
-  return createSession(uid, { localFiles, mediaStore } as AppDependencies, MEDIA_MUTATIONS);
+  return createSession(
+    uid,
+    { localFiles, mediaStore } as AppDependencies,
+    MEDIA_MUTATIONS
+  );
 }

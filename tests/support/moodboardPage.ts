@@ -19,7 +19,11 @@ export async function chooseAddAction(page: Page, name: string): Promise<void> {
   await pressButton(page, name);
 }
 
-export async function pickFile(page: Page, openPicker: () => Promise<void>, file: PickedFile): Promise<void> {
+export async function pickFile(
+  page: Page,
+  openPicker: () => Promise<void>,
+  file: PickedFile
+): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
   await chooser.setFiles(file);
 }

@@ -38,6 +38,7 @@ const SUITES: Record<string, Suite> = {
   unit: defineJestSuite(['unit', 'unit-app'], []),
   rules: defineJestSuite(['rules'], ['database']),
   functions: defineJestSuite(['functions'], ['database']),
+  storage: defineJestSuite(['storage'], ['database']),
   screens: defineJestSuite(['ios', 'android'], ['database', 'functions']),
   e2e: definePlaywrightSuite(['e2e']),
   screenshots: definePlaywrightSuite(['390x844', '320x568']),

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { LoadableView } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { useLyrics, useLyricsLoadState } from '@/features/lyrics';
+import { DockedPlayer } from '@/features/moodboard';
 import { useIsOnline } from '@/lib/session';
 
 import { EditorContext } from '../hooks/EditorContext';
@@ -58,6 +60,7 @@ export function CompositionTab({ project }: { project: Project }): ReactElement 
             openConflictId={openConflictId}
             onOpenConflict={openConflict}
           />
+          {!isEditing && <DockedPlayer project={project} style={styles.player} />}
         </View>
         {isEditing && <EditorToolbar onHeightChange={setToolbarHeight} />}
       </View>
@@ -66,5 +69,6 @@ export function CompositionTab({ project }: { project: Project }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  player: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
   tab: { flex: 1 },
 });

@@ -5,20 +5,36 @@ import type { Session } from '@/lib/session';
 import { buildMediaFile } from '../../../../tests/support/buildMediaFile';
 import { createMediaSession } from '../../../../tests/support/createMediaSession';
 import { writeTemporaryFile } from '../../../../tests/support/createMemoryFiles';
-import { audioDevice, setAudioModeAsync } from '../../../../tests/support/jest/expoAudioMock';
+import {
+  audioDevice,
+  setAudioModeAsync,
+} from '../../../../tests/support/jest/expoAudioMock';
 import { getPlayer } from '../services/MediaPlayer';
 
 function buildCowriterAsset() {
-  return buildMediaAsset(buildMediaFile(), { ownerId: 'cowriter', projectId: 'project-1', createdAt: 0 });
+  return buildMediaAsset(buildMediaFile(), {
+    ownerId: 'cowriter',
+    projectId: 'project-1',
+    createdAt: 0,
+  });
 }
 
 async function playUploadedAsset(session: Session = createMediaSession()) {
   const asset = buildCowriterAsset();
-  await session.dependencies.mediaStore.put(writeTemporaryFile(new Uint8Array(8)), { ...asset, onProgress: jest.fn() });
+  await session.dependencies.mediaStore.put(writeTemporaryFile(new Uint8Array(8)), {
+    ...asset,
+    onProgress: jest.fn(),
+  });
   const player = getPlayer(session);
   await player.play(asset);
   const getPlayback = () => player.store.getState()[asset.id];
-  return { session, asset, player, getPlayback, nativePlayer: audioDevice.players.at(-1)! };
+  return {
+    session,
+    asset,
+    player,
+    getPlayback,
+    nativePlayer: audioDevice.players.at(-1)!,
+  };
 }
 
 test('plays one sound at a time', async () => {
@@ -33,13 +49,17 @@ test('plays one sound at a time', async () => {
 test('plays with the silent switch on, through the loudspeaker', async () => {
   await playUploadedAsset();
 
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ playsInSilentMode: true, allowsRecording: false }));
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ playsInSilentMode: true, allowsRecording: false })
+  );
 });
 
 test('plays a downloaded file after a restart without the store', async () => {
   const { session, asset } = await playUploadedAsset();
   const offlineSession = createMediaSession(session.uid);
-  jest.spyOn(offlineSession.dependencies.mediaStore, 'getUrl').mockRejectedValue(new Error('offline'));
+  jest
+    .spyOn(offlineSession.dependencies.mediaStore, 'getUrl')
+    .mockRejectedValue(new Error('offline'));
 
   await getPlayer(offlineSession).play(asset);
 

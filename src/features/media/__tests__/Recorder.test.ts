@@ -1,7 +1,10 @@
 import type { AudioRecorder } from 'expo-audio';
 
 import { createMediaSession } from '../../../../tests/support/createMediaSession';
-import { audioDevice, MockAudioRecorder } from '../../../../tests/support/jest/expoAudioMock';
+import {
+  audioDevice,
+  MockAudioRecorder,
+} from '../../../../tests/support/jest/expoAudioMock';
 import { getLocalUri } from '../services/localMedia';
 import { Recorder } from '../services/Recorder';
 import { recoverRecordings } from '../services/recordingJournal';
@@ -112,7 +115,10 @@ test('counts a crashed recording that cannot be played', async () => {
   const { session } = await startRecording();
   audioDevice.durationSeconds = null;
 
-  expect(await recoverAfterRestart(session.uid)).toEqual({ files: [], discardedCount: 1 });
+  expect(await recoverAfterRestart(session.uid)).toEqual({
+    files: [],
+    discardedCount: 1,
+  });
 });
 
 test('does not recover a discarded recording', async () => {
@@ -120,5 +126,8 @@ test('does not recover a discarded recording', async () => {
 
   await recorder.discard();
 
-  expect(await recoverAfterRestart(session.uid)).toEqual({ files: [], discardedCount: 0 });
+  expect(await recoverAfterRestart(session.uid)).toEqual({
+    files: [],
+    discardedCount: 0,
+  });
 });

@@ -23,22 +23,30 @@ test('takes a compressed file’s duration from the player and invents no wavefo
 });
 
 test('refuses audio one byte over the limit, with its size and the limit', async () => {
-  expect(await importBytes('stems.wav', new Uint8Array(LIMITS.audioByteCount + 1))).toEqual({
+  expect(
+    await importBytes('stems.wav', new Uint8Array(LIMITS.audioByteCount + 1))
+  ).toEqual({
     status: 'refused',
     message: 'That file is 100.1 MB. Audio can be up to 100 MB.',
   });
 });
 
 test('refuses an empty file', async () => {
-  expect(await importBytes('take.wav', new Uint8Array(0))).toMatchObject({ message: expect.stringContaining('empty') });
+  expect(await importBytes('take.wav', new Uint8Array(0))).toMatchObject({
+    message: expect.stringContaining('empty'),
+  });
 });
 
 test('refuses a file that is not audio', async () => {
-  expect(await importBytes('lyrics.pdf', Buffer.from('%PDF-1.7'))).toMatchObject({ message: expect.stringContaining('Use MP3') });
+  expect(await importBytes('lyrics.pdf', Buffer.from('%PDF-1.7'))).toMatchObject({
+    message: expect.stringContaining('Use MP3'),
+  });
 });
 
 test('refuses a file that the player cannot decode', async () => {
   audioDevice.durationSeconds = null;
 
-  expect(await importBytes('broken.mp3', Buffer.from('ID3 noise'))).toMatchObject({ message: expect.stringContaining('can’t be played') });
+  expect(await importBytes('broken.mp3', Buffer.from('ID3 noise'))).toMatchObject({
+    message: expect.stringContaining('can’t be played'),
+  });
 });

@@ -13,7 +13,10 @@ import { getUploadQueue, startUploads } from '../services/uploads';
 
 async function saveAudio(session: Session) {
   const file = buildMediaFile();
-  await session.dependencies.localFiles.moveFile(writeTemporaryFile(new Uint8Array(file.byteCount)), getMediaFileName(session, file));
+  await session.dependencies.localFiles.moveFile(
+    writeTemporaryFile(new Uint8Array(file.byteCount)),
+    getMediaFileName(session, file)
+  );
   return savePrivateAsset(session, file);
 }
 
@@ -22,12 +25,16 @@ function getUploadStatus(session: Session, assetId: string) {
 }
 
 function waitForUpload(session: Session, assetId: string) {
-  return waitFor(() => expect(readPrivateAsset(session, assetId)?.uploadState).toBe('done'));
+  return waitFor(() =>
+    expect(readPrivateAsset(session, assetId)?.uploadState).toBe('done')
+  );
 }
 
 async function failUpload() {
   const session = createMediaSession();
-  jest.spyOn(session.dependencies.mediaStore, 'put').mockRejectedValueOnce(new Error('status 503'));
+  jest
+    .spyOn(session.dependencies.mediaStore, 'put')
+    .mockRejectedValueOnce(new Error('status 503'));
   startUploads(session);
   const asset = await saveAudio(session);
   await waitFor(() => expect(getUploadStatus(session, asset.id)?.state).toBe('failed'));
@@ -48,12 +55,19 @@ test('keeps an upload local until there is a connection', async () => {
 
 test('publishes the progress of a running upload', async () => {
   const session = createMediaSession();
-  jest.spyOn(session.dependencies.mediaStore, 'put').mockImplementation((_uri, { onProgress }) => new Promise(() => onProgress(0.4)));
+  jest
+    .spyOn(session.dependencies.mediaStore, 'put')
+    .mockImplementation((_uri, { onProgress }) => new Promise(() => onProgress(0.4)));
   startUploads(session);
 
   const asset = await saveAudio(session);
 
-  await waitFor(() => expect(getUploadStatus(session, asset.id)).toEqual({ state: 'uploading', progress: 0.4 }));
+  await waitFor(() =>
+    expect(getUploadStatus(session, asset.id)).toEqual({
+      state: 'uploading',
+      progress: 0.4,
+    })
+  );
 });
 
 test('finishes a failed upload on retry', async () => {

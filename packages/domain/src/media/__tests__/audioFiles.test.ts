@@ -1,6 +1,12 @@
 import { createByteSource } from '../../../../../dev/media/createByteSource';
 import { synthesizeMelody } from '../../../../../dev/media/synthesizeAudio';
-import { buildWaveform, deriveMediaName, detectAudioMime, measurePcmAudio, WAVEFORM_LENGTH } from '..';
+import {
+  buildWaveform,
+  deriveMediaName,
+  detectAudioMime,
+  measurePcmAudio,
+  WAVEFORM_LENGTH,
+} from '..';
 
 function encodeLatin1(text: string): Buffer {
   return Buffer.from(text, 'latin1');
@@ -53,14 +59,19 @@ describe('measurePcmAudio', () => {
     const measurement = await measurePcmAudio(createByteSource(buildAiff()));
 
     expect(measurement?.durationSeconds).toBe(1);
-    expect([measurement?.waveform?.at(0), measurement?.waveform?.at(-1)]).toEqual([0, 100]);
+    expect([measurement?.waveform?.at(0), measurement?.waveform?.at(-1)]).toEqual([
+      0, 100,
+    ]);
   });
 
-  test.each([12, 30, 44])('rejects a WAV file that ends after %i bytes', async (byteCount) => {
-    const wav = synthesizeMelody([60]).subarray(0, byteCount);
+  test.each([12, 30, 44])(
+    'rejects a WAV file that ends after %i bytes',
+    async (byteCount) => {
+      const wav = synthesizeMelody([60]).subarray(0, byteCount);
 
-    expect(await measurePcmAudio(createByteSource(wav))).toBeNull();
-  });
+      expect(await measurePcmAudio(createByteSource(wav))).toBeNull();
+    }
+  );
 });
 
 describe('buildWaveform', () => {
