@@ -1,3 +1,5 @@
+import { countBy, range } from 'es-toolkit';
+
 import { assignRowKeys, listRowContents, type RowLayout } from '../services/editorRows';
 
 const UNFOCUSED = { activeRowId: null, activeRowKey: null };
@@ -50,4 +52,41 @@ test('replaces the key of a row that the focused line moved past', () => {
 
   expect(getKey(layout, 'b')).toBe(focus.activeRowKey);
   expect(getKey(layout, 'a')).not.toBe(getKey(previous, 'a'));
+});
+
+describe('groups of a long song', () => {
+  const lineIds = range(200).map((index) => `line-${index}`);
+
+  function getGroupIndex(layout: RowLayout, key: string | null) {
+    return layout.rows.find((row) => row.key === key)?.groupIndex;
+  }
+
+  test('hold a small share of the rows each', () => {
+    const counts = countBy(createLayout(...lineIds).rows, (row) => row.groupIndex);
+
+    expect(Math.max(...Object.values(counts))).toBeLessThan(30);
+  });
+
+  test.each([
+    ['the caret jumps up', 'line-0', lineIds],
+    ['the caret jumps down', 'line-199', lineIds],
+    [
+      'many lines are pasted above it',
+      'line-100',
+      [...lineIds.map((id) => `new-${id}`), ...lineIds],
+    ],
+    ['a co-writer reverses the song', 'line-100', [...lineIds].reverse()],
+  ])('keep the focused input in its group when %s', (_, activeRowId, nextLineIds) => {
+    const previous = createLayout(...lineIds);
+    const activeRowKey = getKey(previous, 'line-100');
+
+    const layout = assignRowKeys(previous, listVerse(...nextLineIds), {
+      activeRowId,
+      activeRowKey,
+    });
+
+    expect(getGroupIndex(layout, activeRowKey)).toBe(
+      getGroupIndex(previous, activeRowKey)
+    );
+  });
 });

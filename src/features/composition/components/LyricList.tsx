@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { groupBy } from 'es-toolkit';
+import {
+  Fragment,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,6 +18,7 @@ import { SPACING } from '@/constants/theme';
 import { useEditorContext } from '../hooks/EditorContext';
 import { useEditorRows } from '../hooks/useEditorRows';
 import { stopEditing } from '../services/editorCommands';
+import type { EditorRow } from '../services/editorRows';
 import { AddSectionButton } from './AddSectionButton';
 import { EmptySongHint } from './EmptySongHint';
 import { LineRow } from './LineRow';
@@ -55,6 +64,14 @@ export function LyricList({
     [editor]
   );
 
+  function renderRow({ key, ...row }: EditorRow): ReactElement {
+    return row.type === 'section' ? (
+      <SectionRow key={key} id={row.id} label={row.label} onOpenMenu={openSectionMenu} />
+    ) : (
+      <LineRow key={key} rowKey={key} {...row} onOpenConflict={onOpenConflict} />
+    );
+  }
+
   return (
     <>
       <KeyboardAwareScrollView
@@ -65,16 +82,9 @@ export function LyricList({
         maintainVisibleContentPosition={VISIBLE_CONTENT_ANCHOR}
         contentContainerStyle={[isEmptySong && styles.emptySong, styles.content]}
       >
-        {rows.map(({ key, ...row }) =>
-          row.type === 'section' ? (
-            <SectionRow
-              key={key}
-              id={row.id}
-              label={row.label}
-              onOpenMenu={openSectionMenu}
-            />
-          ) : (
-            <LineRow key={key} rowKey={key} {...row} onOpenConflict={onOpenConflict} />
+        {Object.entries(groupBy(rows, (row) => row.groupIndex)).map(
+          ([groupKey, groupRows]) => (
+            <Fragment key={groupKey}>{groupRows.map(renderRow)}</Fragment>
           )
         )}
         <AddSectionButton />

@@ -21,7 +21,7 @@ export interface LineRowContent {
 }
 
 export type RowContent = SectionRowContent | LineRowContent;
-export type EditorRow = RowContent & { key: string };
+export type EditorRow = RowContent & { key: string; groupIndex: number };
 
 export interface RowLayout {
   rows: EditorRow[];
@@ -29,33 +29,61 @@ export interface RowLayout {
   generation: number;
 }
 
+const ROWS_PER_GROUP = 24;
+
 export function getBlankRowId(sectionId: string | null): string {
   return `blank:${sectionId ?? 'song'}`;
 }
 
-function buildLineRow(
-  section: OutlineSection | null,
-  lineId: string | null,
-  index: number
-): LineRowContent {
-  return {
+function listLineRows(
+  sectionId: string | null,
+  sectionLabel: string,
+  lineIds: readonly string[]
+): LineRowContent[] {
+  return (lineIds.length > 0 ? lineIds : [null]).map((lineId, index) => ({
     type: 'line',
-    id: lineId ?? getBlankRowId(section?.id ?? null),
-    sectionId: section?.id ?? null,
+    id: lineId ?? getBlankRowId(sectionId),
+    sectionId,
     lineId,
     lineNumber: index + 1,
-    sectionLabel: section ? getSectionLabel(section) : '',
-  };
+    sectionLabel,
+  }));
 }
 
 export function listRowContents(outline: readonly OutlineSection[]): RowContent[] {
-  if (outline.length === 0) return [buildLineRow(null, null, 0)];
+  if (outline.length === 0) return listLineRows(null, '', []);
   return outline.flatMap((section) => {
     const { id, lineIds } = section;
-    const lineRows = (lineIds.length > 0 ? lineIds : [null]).map((lineId, index) =>
-      buildLineRow(section, lineId, index)
-    );
-    return [{ type: 'section', id, label: getSectionLabel(section) }, ...lineRows];
+    const label = getSectionLabel(section);
+    return [{ type: 'section', id, label }, ...listLineRows(id, label, lineIds)];
+  });
+}
+
+/**
+ * React visits every sibling of a row that updates, so rows render in groups. A row that
+ * changes its group remounts; hence groups split only at the end, below the focused row.
+ */
+function assignGroups(
+  previousRows: readonly EditorRow[],
+  rows: readonly (RowContent & { key: string })[],
+  activeIndex: number
+): EditorRow[] {
+  const previousGroupByKey = new Map(
+    previousRows.map((row) => [row.key, row.groupIndex])
+  );
+  const lastPreviousGroup = previousRows.at(-1)?.groupIndex ?? 0;
+  let groupIndex = 0;
+  let groupStartIndex = 0;
+  return rows.map((row, index) => {
+    const canSplit = groupIndex >= lastPreviousGroup && index > activeIndex;
+    const isGroupFull = index - groupStartIndex >= ROWS_PER_GROUP;
+    const preferredGroup =
+      previousGroupByKey.get(row.key) ?? groupIndex + Number(canSplit && isGroupFull);
+    if (preferredGroup > groupIndex) {
+      groupIndex = preferredGroup;
+      groupStartIndex = index;
+    }
+    return { ...row, groupIndex };
   });
 }
 
@@ -89,8 +117,9 @@ export function assignRowKeys(
     const hasCrossed = previousRow.index < previousActiveIndex !== index < activeIndex;
     return hasCrossed ? newKey : previousRow.key;
   };
-  return {
-    rows: contents.map((content, index) => ({ ...content, key: getKey(content, index) })),
-    generation,
-  };
+  const rows = contents.map((content, index) => ({
+    ...content,
+    key: getKey(content, index),
+  }));
+  return { rows: assignGroups(previousLayout.rows, rows, activeIndex), generation };
 }
