@@ -125,7 +125,7 @@ test('details and unsynced changes', async ({ openApp }) => {
     genre: 'pop',
   });
   const page = await openApp(cowriter, `/project/${project.id}?tab=details`);
-  await expect(page.getByText('96 BPM')).toBeVisible();
+  await expect(page.getByText('96 BPM', { exact: true })).toBeVisible();
   await captureScene(page, 'song-details');
 
   await page.getByRole('button', { name: /^Edit details/ }).click();
