@@ -1,6 +1,7 @@
 import type { CatalogItem, FolderTree } from '@couplet/domain';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 
 import { useCurrentTime } from '@/lib/time';
 
@@ -33,10 +34,13 @@ export function CatalogList({
 }: CatalogListProps): ReactElement {
   const now = useCurrentTime();
   const dialog = useItemDialog();
+  const listRef = useRef<FlashListRef<CatalogItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}

@@ -1,4 +1,4 @@
-import type { CatalogItem, Project } from '@couplet/domain';
+import type { CatalogItem } from '@couplet/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,20 +14,8 @@ import { openItem } from '../services/itemActions';
 import { formatItemSummary, getItemName } from '../services/itemLabels';
 import { FolderCover } from './FolderCover';
 
-/** Below this width, in points at 100% text size, the avatars would crowd out the title. */
-const MIN_WIDTH_FOR_THREE_AVATARS = 360;
-
-function MemberAvatars({ project }: { project: Project }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_THREE_AVATARS;
-  return (
-    <AvatarStack
-      writers={project.memberIds.map((uid) => getWriter(project, uid))}
-      size={isNarrow ? 'xs' : 'sm'}
-      maxCount={isNarrow ? 2 : 3}
-    />
-  );
-}
+/** Below this width, in points at 100% text size, a row shows fewer avatars and details. */
+const NARROW_WIDTH = 360;
 
 interface CatalogRowProps {
   item: CatalogItem;
@@ -45,6 +33,8 @@ export function CatalogRow({
 }: CatalogRowProps): ReactElement {
   const { t } = useTranslation('catalog');
   const { uid } = useSession();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const name = getItemName(item);
   const project = item.kind === 'project' ? item.project : null;
 
@@ -69,7 +59,7 @@ export function CatalogRow({
           </View>
           {subtitle ?? (
             <Text variant="small" tone="secondary" numberOfLines={1}>
-              {formatItemSummary(item, now)}
+              {formatItemSummary(item, now, isNarrow ? 1 : 2)}
             </Text>
           )}
           {project?.pendingApproverIds.includes(uid) && (
@@ -78,7 +68,12 @@ export function CatalogRow({
             </Text>
           )}
         </View>
-        {project && !subtitle && <MemberAvatars project={project} />}
+        {project && !subtitle && (
+          <AvatarStack
+            writers={project.memberIds.map((memberId) => getWriter(project, memberId))}
+            maxCount={isNarrow ? 2 : 3}
+          />
+        )}
       </Touchable>
       <IconButton
         icon={Ellipsis}

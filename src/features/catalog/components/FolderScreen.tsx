@@ -10,6 +10,7 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -65,6 +66,7 @@ function FolderContent({
             icon={FolderOpen}
             title={t('folder.emptyTitle')}
             message={t('folder.emptyMessage')}
+            style={styles.emptyState}
           >
             <Button
               label={t('create.project')}
@@ -109,3 +111,7 @@ export function FolderScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { paddingTop: 2 * SPACING.xxxl },
+});

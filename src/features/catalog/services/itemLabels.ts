@@ -3,25 +3,26 @@ import { LIMITS, type CatalogItem } from '@couplet/domain';
 import { listDetailLabels } from '@/features/project';
 import { formatRelativeTime, i18n } from '@/lib/i18n';
 
-/** More would push the time of the last edit out of the row. */
-const MAX_DETAIL_COUNT = 2;
-
 export function getItemName(item: CatalogItem): string {
   return item.kind === 'folder' ? item.folder.name : item.project.title;
 }
 
-export function formatProjectCount(count: number): string {
+function formatProjectCount(count: number): string {
   return count === 0
     ? i18n.t('noSongs', { ns: 'catalog' })
     : i18n.t('songCount', { ns: 'catalog', count });
 }
 
 /** "A minor · 92 BPM · 2h ago" or "5 songs · Friday" */
-export function formatItemSummary(item: CatalogItem, now: number): string {
+export function formatItemSummary(
+  item: CatalogItem,
+  now: number,
+  maxDetailCount: number
+): string {
   const details =
     item.kind === 'folder'
       ? [formatProjectCount(item.projectCount)]
-      : listDetailLabels(item.project).slice(0, MAX_DETAIL_COUNT);
+      : listDetailLabels(item.project).slice(0, maxDetailCount);
   return [...details, formatRelativeTime(item.updatedAt, now)].join(' · ');
 }
 

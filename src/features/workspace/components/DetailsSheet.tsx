@@ -3,14 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  SectionHeader,
-  Sheet,
-  TextField,
-} from '@/components/ui';
+import { Button, Chip, ChipGroup, Sheet, Text, TextField } from '@/components/ui';
 
 import type { DetailsEditor } from '../hooks/useDetailsEditor';
 import { MusicalKeyPicker } from './MusicalKeyPicker';
@@ -54,7 +47,9 @@ export function DetailsSheet({ editor }: { editor: DetailsEditor }): ReactElemen
         onChange={(musicalKey) => void setFieldValue('musicalKey', musicalKey)}
       />
       <View>
-        <SectionHeader variant="overline" title={t('details.genre')} />
+        <Text variant="small" weight="medium" tone="secondary">
+          {t('details.genre')}
+        </Text>
         <ChipGroup label={t('details.genre')}>
           {GENRES.map((genre) => (
             <Chip

@@ -12,6 +12,9 @@ import { listDetailLabels, ProjectCover } from '@/features/project';
 import { useDetailsEditor } from '../hooks/useDetailsEditor';
 import { DetailsSheet } from './DetailsSheet';
 
+/** A longer title takes a smaller size, so that the cards below stay in view. */
+const LONG_TITLE_LENGTH = 30;
+
 export function DetailsSummary({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation('project');
   const editor = useDetailsEditor(project);
@@ -26,7 +29,11 @@ export function DetailsSummary({ project }: { project: Project }): ReactElement 
       >
         <ProjectCover projectId={project.id} size={76} />
         <View style={styles.text}>
-          <Text variant="heading">{project.title}</Text>
+          <Text
+            variant={project.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}
+          >
+            {project.title}
+          </Text>
           <View style={styles.tags}>
             {labels.map((label) => (
               <Tag key={label} label={label} tone="primary" size="regular" />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup, SectionHeader } from '@/components/ui';
+import { Chip, ChipGroup, Text } from '@/components/ui';
 
 interface MusicalKeyPickerProps {
   value: MusicalKey | null;
@@ -18,7 +18,9 @@ export function MusicalKeyPicker({
   const { t } = useTranslation('project');
   return (
     <View>
-      <SectionHeader variant="overline" title={t('details.key')} />
+      <Text variant="small" weight="medium" tone="secondary">
+        {t('details.key')}
+      </Text>
       <ChipGroup label={t('details.key')}>
         {MUSICAL_TONICS.map((tonic) => (
           <Chip
