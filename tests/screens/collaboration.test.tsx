@@ -2,6 +2,7 @@ import { COLLECTIONS } from '@couplet/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { inviteUser } from '../support/invitations';
 import { createSharedProject, getStoredDocument, renderApp } from '../support/screens';
 
 async function pressButton(name: string | RegExp) {
@@ -34,4 +35,27 @@ test('an invite link goes to the system share sheet with its code', async () => 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(/invite\/\w{16}\s.*code (\w{4}-){3}\w{4}$/s),
   });
+});
+
+test('the owner revokes a pending invitation', async () => {
+  const { project, owner, stranger } = await createSharedProject();
+  const { id } = await inviteUser(project, stranger);
+  await renderApp({ user: owner, path: `/project/${project.id}?tab=details` });
+
+  await pressButton(`Revoke the invitation to @${stranger.handle}`);
+
+  expect(await screen.findByText('Invitation revoked')).toBeOnTheScreen();
+  expect(await getStoredDocument(COLLECTIONS.invitations, id)).toMatchObject({
+    status: 'revoked',
+  });
+});
+
+test('a declined invitation leaves the inbox', async () => {
+  const { project, stranger } = await createSharedProject();
+  await inviteUser(project, stranger);
+  await renderApp({ user: stranger, path: '/inbox' });
+
+  await pressButton('Decline');
+
+  expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import {
   expect,
   getStoredDocument,
   goOffline,
+  goOnline,
   setStoredDocument,
   test,
 } from '../support/preview';
@@ -46,6 +47,11 @@ test('find collaborators', async ({ openApp }) => {
   await page.getByRole('checkbox', { name: 'Topline' }).click();
   await expect(page.getByText('Haneul Seo')).toBeVisible();
   await captureScene(page, 'find-results');
+
+  await goOffline(page);
+  await expect(page.getByText('may be out of date')).toBeVisible();
+  await captureScene(page, 'find-offline');
+  await goOnline(page);
 
   await page.getByRole('searchbox').fill('nobody');
   await expect(page.getByText('No one matches')).toBeVisible();
