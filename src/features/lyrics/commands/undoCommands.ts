@@ -4,21 +4,25 @@ import {
   listLineEdits,
   NO_BASE_REV,
   type EditGroup,
+  type LineContent,
   type LyricEdit,
   type LyricsReader,
 } from '@couplet/domain';
 
 import type { Lyrics, UndoHistory, UndoStep } from '../stores/Lyrics';
 import { appendGroups, replaceBaseRevs } from '../stores/outbox';
-import type { Caret, CommandResult } from '../types';
+import type { Caret, CommandResult, VisibleLine } from '../types';
 import { planGroups, UNCHANGED } from './commit';
 import { findNeighborCaret, listSectionLines } from './structure';
 import { countCommonPrefix, findReplacement } from './textRanges';
 
 /** False once a co-writer has changed what the edit set. */
-function isStillInEffect(edit: LyricEdit, reader: LyricsReader): boolean {
+function isStillInEffect(lyrics: Lyrics, edit: LyricEdit, reader: LyricsReader): boolean {
   if (edit.type === 'line') {
     const line = reader.getLine(edit.id);
+    if (edit.content?.isDeleted) {
+      return !isActive(line) || Boolean(lyrics.getLine(edit.id)?.conflictId);
+    }
     return edit.content
       ? hasContent(line, edit.content)
       : isActive(line) && line?.position === edit.placement?.position;
@@ -33,6 +37,13 @@ function isStillInEffect(edit: LyricEdit, reader: LyricsReader): boolean {
   );
 }
 
+/** A deleted line is not on screen: if it holds other text, the writer never saw its rev. */
+function findBaseRev(line: VisibleLine | undefined, { text }: LineContent): number {
+  return line && (isActive(line) || line.hasLocalText || line.text === text)
+    ? line.rev
+    : NO_BASE_REV;
+}
+
 /** The inverses of the step's groups, newest first, without those that a co-writer built on. */
 function listRevertingGroups(lyrics: Lyrics, step: UndoStep): EditGroup[] {
   const workingCopy = lyrics.createWorkingCopy();
@@ -44,12 +55,14 @@ function listRevertingGroups(lyrics: Lyrics, step: UndoStep): EditGroup[] {
   const groups: EditGroup[] = [];
   for (const { applied, inverse } of [...step.groups].reverse()) {
     if (
-      applied.every((edit) => isStillInEffect(edit, workingCopy)) &&
+      applied.every((edit) => isStillInEffect(lyrics, edit, workingCopy)) &&
       !inverse.some(deletesUsedSection)
     ) {
       workingCopy.applyGroup(inverse);
       groups.push(
-        replaceBaseRevs(inverse, (id) => lyrics.getLine(id)?.rev ?? NO_BASE_REV)
+        replaceBaseRevs(inverse, (id, content) =>
+          findBaseRev(lyrics.getLine(id), content)
+        )
       );
     }
   }
