@@ -1,6 +1,6 @@
 export * from './commands';
 export * from './hooks/useLyrics';
-export * from './hooks/useSyncStatus';
+export * from './hooks/useUnresolvedLyrics';
 export { fetchLyricSections } from './services/lyricsQueries';
 export { lyricEditsMutation } from './services/lyricsRegistry';
 export * from './services/songLyrics';

@@ -160,6 +160,20 @@ describe('deletes', () => {
     expect(server.readTexts()).toEqual([['a', 'by ana']]);
   });
 
+  test('edits in one deleted section are one conflict', async () => {
+    const { ana, ben } = createSong([['a', 'b']]);
+    commands.deleteSection(ben.lyrics, 's0');
+    await ben.sync();
+
+    typeText(ana, 'l0', 'first');
+    typeText(ana, 'l1', 'second\nthird');
+    await ana.sync();
+
+    expect(ana.listConflicts()).toMatchObject([
+      { kind: 'sectionDeleted', localText: 'first\nsecond\nthird' },
+    ]);
+  });
+
   test("deleting a section keeps a co-writer's changed and added lines", async () => {
     const { ana, ben } = createSong([['a', 'b']]);
     typeText(ben, 'l1', 'changed\nadded');

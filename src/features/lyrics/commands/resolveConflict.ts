@@ -5,8 +5,9 @@ import {
   NO_BASE_REV,
   type EditGroup,
   type Line,
+  type LyricEdit,
 } from '@couplet/domain';
-import { union } from 'es-toolkit';
+import { union, uniqBy } from 'es-toolkit';
 
 import {
   groupRejectedEntries,
@@ -53,9 +54,14 @@ function buildLocalChoice(
   { lineIds, remoteRevByLineId }: LyricConflict
 ): EditGroup[] {
   const { stored } = lyrics.view.getState();
+  const textEdits = listLineEdits(entries.flatMap(({ group }) => group)).filter(
+    (edit) => edit.content
+  );
+  // The first text edit of each line is the one that replaces the remote text.
+  const replacingEdits = new Set<LyricEdit>(uniqBy(textEdits, ({ id }) => id));
   const rejectedGroups = entries.map(({ group }) =>
     group.map((edit) =>
-      edit.type === 'line' ? { ...edit, keepsReplacedText: true } : edit
+      replacingEdits.has(edit) ? { ...edit, keepsReplacedText: true } : edit
     )
   );
   const lineRestores = lineIds
@@ -130,7 +136,8 @@ export function resolveConflict(
   conflict: LyricConflict,
   choice: ConflictChoice
 ): CommandResult {
-  const entries = groupRejectedEntries(lyrics.view.getState().outbox).find(
+  const view = lyrics.view.getState();
+  const entries = groupRejectedEntries(view.outbox, view.stored).find(
     ({ id }) => id === conflict.id
   );
   if (!entries) {

@@ -13,7 +13,7 @@ export function countCommonPrefix(first: string, second: string): number {
   return length;
 }
 
-export function countCommonSuffix(first: string, second: string): number {
+function countCommonSuffix(first: string, second: string): number {
   let length = 0;
   while (length < first.length && first.at(-1 - length) === second.at(-1 - length)) {
     length += 1;
@@ -21,16 +21,20 @@ export function countCommonSuffix(first: string, second: string): number {
   return length;
 }
 
-/** `caretOffset` is the end of the inserted text, which repeated characters leave ambiguous. */
+/**
+ * Repeated characters make the change ambiguous. `caretOffset`, the end of the inserted
+ * text, settles that; without it the change is taken to be as late in the line as it can be.
+ */
 export function findReplacement(
   previousText: string,
   text: string,
-  caretOffset = 0
+  caretOffset?: number
 ): TextReplacement {
-  const tailLength = Math.min(
-    countCommonSuffix(previousText, text),
-    Math.max(text.length - caretOffset, 0)
-  );
+  const maxTailLength =
+    caretOffset === undefined
+      ? Math.min(previousText.length, text.length) - countCommonPrefix(previousText, text)
+      : Math.max(text.length - caretOffset, 0);
+  const tailLength = Math.min(countCommonSuffix(previousText, text), maxTailLength);
   const tailStart = text.length - tailLength;
   const headLength = countCommonPrefix(
     previousText.slice(0, previousText.length - tailLength),

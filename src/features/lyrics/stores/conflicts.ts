@@ -7,7 +7,7 @@ import {
   type Line,
   type LyricsReader,
 } from '@couplet/domain';
-import { isEqual, maxBy, minBy, pick, uniq, without } from 'es-toolkit';
+import { groupBy, isEqual, maxBy, pick, uniq } from 'es-toolkit';
 
 import type { ConflictCause, LyricConflict } from '../types';
 import {
@@ -40,41 +40,55 @@ function findRefusal({ rejection }: OutboxEntry): Refusal | null {
   }
 }
 
-/** Entries form one conflict when they share a line, a blocked section or a refusal. */
-export function groupRejectedEntries({ entries }: Outbox): ConflictEntries[] {
+/** What ties an entry to others: its lines, a blocked or deleted section, or its refusal. */
+function listLinkIds(
+  entry: OutboxEntry,
+  blockedIds: Set<string>,
+  stored: LyricsReader
+): string[] {
+  const refusal = findRefusal(entry);
+  const deletedSectionIds = listLineEdits(entry.group)
+    .flatMap(({ id }) => stored.getLine(id)?.sectionId ?? [])
+    .filter((sectionId) => !isActive(stored.getSection(sectionId)));
+  return [
+    ...listRequiredIds(entry.group).filter((id) => blockedIds.has(id)),
+    ...deletedSectionIds,
+    ...(refusal ? [`refused/${refusal.reason}`] : []),
+  ];
+}
+
+/** Linked entries form one conflict. It takes its id from its oldest edit, and so keeps it. */
+export function groupRejectedEntries(
+  { entries }: Outbox,
+  stored: LyricsReader
+): ConflictEntries[] {
   const rejectedEntries = entries.filter((entry) => entry.rejection);
   const blockedIds = new Set(rejectedEntries.flatMap(listBlockedIds));
-  const parentById = new Map<string, string>();
-  const findRoot = (id: string): string => {
-    const parentId = parentById.get(id);
-    return parentId ? findRoot(parentId) : id;
+
+  // A union-find over the entries' indexes, in which the lowest index is the root.
+  const parentByIndex = new Map<number, number>();
+  const findRoot = (index: number): number => {
+    const parent = parentByIndex.get(index);
+    return parent === undefined ? index : findRoot(parent);
   };
-
-  const linkedEntries = rejectedEntries.map((entry) => {
-    const refusal = findRefusal(entry);
-    const [firstId = '', ...otherIds] = [
-      ...(refusal ? [`refused/${refusal.reason}`] : []),
-      ...listRequiredIds(entry.group).filter((id) => blockedIds.has(id)),
-    ];
-    return { entry, firstId, otherIds };
+  const firstIndexByLinkId = new Map<string, number>();
+  rejectedEntries.forEach((entry, index) => {
+    for (const linkId of listLinkIds(entry, blockedIds, stored)) {
+      const firstIndex = firstIndexByLinkId.get(linkId) ?? index;
+      firstIndexByLinkId.set(linkId, firstIndex);
+      const roots = [findRoot(firstIndex), findRoot(index)];
+      if (roots[0] !== roots[1]) {
+        parentByIndex.set(Math.max(...roots), Math.min(...roots));
+      }
+    }
   });
-  // The oldest id stays the root, so a conflict keeps its id while entries join it.
-  const indexById = new Map<string, number>();
-  for (const { firstId, otherIds } of linkedEntries) {
-    const rootIds = uniq([firstId, ...otherIds].map(findRoot));
-    rootIds.forEach((id) => indexById.set(id, indexById.get(id) ?? indexById.size));
-    const oldestId = minBy(rootIds, (id) => indexById.get(id) ?? 0) ?? firstId;
-    without(rootIds, oldestId).forEach((id) => parentById.set(id, oldestId));
-  }
 
-  const conflictById = new Map<string, ConflictEntries>();
-  for (const { entry, firstId } of linkedEntries) {
-    const id = findRoot(firstId);
-    const conflict = conflictById.get(id) ?? { id, entries: [] };
-    conflict.entries.push(entry);
-    conflictById.set(id, conflict);
-  }
-  return [...conflictById.values()];
+  return Object.values(groupBy(rejectedEntries, (_entry, index) => findRoot(index))).map(
+    (linkedEntries) => ({
+      id: linkedEntries[0]?.group[0]?.id ?? '',
+      entries: linkedEntries,
+    })
+  );
 }
 
 function listLineIds({ entries }: ConflictEntries): string[] {
@@ -105,7 +119,7 @@ function matchesStoredLyrics(conflict: ConflictEntries, stored: LyricsReader): b
 }
 
 export function removeSettledConflicts(outbox: Outbox, stored: LyricsReader): Outbox {
-  const settledEntries = groupRejectedEntries(outbox)
+  const settledEntries = groupRejectedEntries(outbox, stored)
     .filter((conflict) => matchesStoredLyrics(conflict, stored))
     .flatMap((conflict) => conflict.entries);
   return settledEntries.length > 0 ? removeEntries(outbox, settledEntries) : outbox;

@@ -119,7 +119,7 @@ export function buildView(
   const local = new LyricsWorkingCopy(stored, context);
   groups.forEach((group) => local.applyGroup(group));
 
-  const conflicts = groupRejectedEntries(outbox).map((conflict) =>
+  const conflicts = groupRejectedEntries(outbox, stored).map((conflict) =>
     describeConflict(conflict, { local, stored })
   );
   const conflictIdByLineId = new Map(
