@@ -13,7 +13,7 @@ export function countCommonPrefix(first: string, second: string): number {
   return length;
 }
 
-function countCommonSuffix(first: string, second: string): number {
+export function countCommonSuffix(first: string, second: string): number {
   let length = 0;
   while (length < first.length && first.at(-1 - length) === second.at(-1 - length)) {
     length += 1;
