@@ -35,6 +35,8 @@ test('a restore keeps the words of a co-writer who is typing', async ({ openApp 
   await expect(ownerPage.getByRole('textbox', FIRST_LINE)).toHaveValue('Kettle on');
   await goOnline(cowriterPage);
 
-  await expect(cowriterPage.getByRole('button', { name: /two takes/i })).toBeVisible();
+  await expect(
+    cowriterPage.getByRole('button', { name: 'Choose a take for Verse, line 1' })
+  ).toBeVisible();
   await expect(cowriterLine).toHaveValue('Kettle off the boil');
 });
