@@ -152,6 +152,21 @@ service cloud.firestore {
         allow delete: if canWriteAs(uid);
       }
 
+      match /settings/creditDetails {
+        function isValidCreditDetails(details) {
+          return hasExactFields(details, ['legalName', 'proName', 'ipiNumber', 'publisher'])
+            && isText(details.legalName, 100)
+            && isText(details.proName, 100)
+            && details.ipiNumber.matches('([0-9]{11})?')
+            && isText(details.publisher, 100);
+        }
+
+        allow create, update: if canWriteAs(uid)
+          && hasExactFields(request.resource.data, ['id', 'details'])
+          && request.resource.data.id == 'creditDetails'
+          && isValidCreditDetails(request.resource.data.details);
+      }
+
       match /catalogEntries/{projectId} {
         allow create, update: if canWriteAs(uid)
           && hasExactFields(request.resource.data, ['id', 'folderId'])
@@ -162,7 +177,8 @@ service cloud.firestore {
       match /{collectionName}/{documentId} {
         allow read: if isUser(uid) && collectionName in [
           'folders', 'catalogEntries', 'ideas', 'mediaAssets', 'privateNotes', 'translations',
-          'settings', 'blockedProfiles', 'assistantMessages', 'splitAgreements', 'rateLimits'
+          'settings', 'blockedProfiles', 'assistantMessages', 'splitAgreements',
+          'agreementLyrics', 'rateLimits'
         ];
       }
     }

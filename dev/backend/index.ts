@@ -6,4 +6,5 @@ export * from './documents';
 export * from './lyrics';
 export * from './media';
 export * from './projects';
+export * from './splits';
 export * from './users';

@@ -2,6 +2,7 @@ import { seedCatalog } from './catalog';
 import { seedCollaboration } from './collaboration';
 import { seedLyrics } from './lyrics';
 import { seedMoodBoard } from './moodboard';
+import { seedSplits } from './splits';
 import { createStudio, type Studio } from './studio';
 import { seedVersionsAndNotes } from './versions';
 
@@ -14,6 +15,7 @@ const SEED_STEPS: SeedStep[] = [
   seedCollaboration,
   seedMoodBoard,
   seedVersionsAndNotes,
+  seedSplits,
 ];
 
 async function seedEmulators(): Promise<void> {

@@ -6,6 +6,7 @@ import { createMemberFunctions } from './members';
 import { createMoodBoardFunctions } from './moodboard';
 import { createProfileFunctions } from './profile';
 import { createProjectFunctions } from './project';
+import { createSplitFunctions } from './splits';
 import { createVersionFunctions } from './versions';
 
 export interface FunctionDependencies {
@@ -25,6 +26,7 @@ export function createFunctions({
     ...createLyricsFunctions(),
     ...createVersionFunctions(),
     ...createMemberFunctions(),
+    ...createSplitFunctions(),
     ...createInvitationFunctions(),
   };
 }

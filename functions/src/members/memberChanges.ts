@@ -23,6 +23,7 @@ import {
   getDocumentRef,
   readDocuments,
 } from '../core';
+import { invalidateSplit } from '../splits';
 
 export function readProjectInvitations(
   transaction: Transaction,
@@ -53,13 +54,14 @@ function assertIsMember(project: Project, memberId: string): void {
 }
 
 /** The first write of every join, leave and removal. */
-function updateMembership(
+async function updateMembership(
   transaction: Transaction,
   project: Project,
   membership: ProjectMembership
 ): Promise<Project> {
+  const updatedProject = await invalidateSplit(transaction, project);
   transaction.update(getDocumentRef(COLLECTIONS.projects, project.id), membership);
-  return Promise.resolve({ ...project, ...membership });
+  return { ...updatedProject, ...membership };
 }
 
 /** Adds a co-writer and marks their pending invitation accepted. A member is left as is. */

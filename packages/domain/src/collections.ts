@@ -9,6 +9,12 @@ import type { Presence } from './presence';
 import type { PrivateNote } from './notes';
 import type { HandleReservation, Profile } from './profile';
 import type { Project } from './project';
+import type {
+  AgreementLyrics,
+  CreditDetailsSetting,
+  SplitAgreement,
+  SplitProposal,
+} from './splits';
 import type { Version, VersionSnapshot } from './versions';
 
 /** Every document repeats its id in a field, so that it stays addressable once cached. */
@@ -56,6 +62,7 @@ export const COLLECTIONS = {
   lines: defineProjectCollection<Line>('lines'),
   lineRevisions: defineProjectCollection<LineRevision>('lineRevisions'),
   lyricReceipts: defineProjectCollection<LyricReceipt>('lyricReceipts'),
+  splitProposals: defineProjectCollection<SplitProposal>('splitProposals'),
   moodItems: defineProjectCollection<MoodItem>('moodItems'),
   sharedMediaAssets: defineProjectCollection<MediaAsset>('mediaAssets'),
 
@@ -64,5 +71,8 @@ export const COLLECTIONS = {
   blockedProfiles: defineUserCollection<BlockedProfile>('blockedProfiles'),
   privateNotes: defineUserCollection<PrivateNote>('privateNotes'),
   privateMediaAssets: defineUserCollection<MediaAsset>('mediaAssets'),
+  creditSettings: defineUserCollection<CreditDetailsSetting>('settings'),
+  splitAgreements: defineUserCollection<SplitAgreement>('splitAgreements'),
+  agreementLyrics: defineUserCollection<AgreementLyrics>('agreementLyrics'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

@@ -12,4 +12,5 @@ export * from './notes';
 export * from './presence';
 export * from './profile';
 export * from './project';
+export * from './splits';
 export * from './versions';

@@ -1,3 +1,5 @@
+import type { SplitProposal } from '../splits/types';
+
 /**
  * Every reason for which the server refuses a request, with its gRPC status code.
  * `src/locales/en/errors.json` holds the user's wording for each reason.
@@ -31,6 +33,9 @@ export const STATUS_CODE_BY_ERROR_REASON = {
   inviteLinkExpired: 'failed-precondition',
   inviteLinkUsed: 'failed-precondition',
 
+  splitSuperseded: 'failed-precondition',
+  splitMembersMismatch: 'failed-precondition',
+
   notAddedByCaller: 'permission-denied',
   mediaRemoved: 'not-found',
   uploadIncomplete: 'failed-precondition',
@@ -43,6 +48,8 @@ export interface ErrorDetails {
   reason: ErrorReason;
   /** Epoch milliseconds from which the same request can succeed. */
   retryAt?: number;
+  /** With `splitSuperseded`: the figures that now stand. */
+  latestProposal?: SplitProposal | null;
 }
 
 export function isErrorDetails(value: unknown): value is ErrorDetails {
