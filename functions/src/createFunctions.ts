@@ -1,5 +1,6 @@
 import { createAccountFunctions } from './account';
 import { createInvitationFunctions } from './invitations';
+import type { LanguageModelDependencies } from './languageModel';
 import { createMediaFunctions, type ObjectStorage } from './media';
 import { createLyricsFunctions } from './lyrics';
 import { createMemberFunctions } from './members';
@@ -9,7 +10,7 @@ import { createProjectFunctions } from './project';
 import { createSplitFunctions } from './splits';
 import { createVersionFunctions } from './versions';
 
-export interface FunctionDependencies {
+export interface FunctionDependencies extends LanguageModelDependencies {
   objectStorage: ObjectStorage;
 }
 

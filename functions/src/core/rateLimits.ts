@@ -31,3 +31,36 @@ export function consumeRateLimit(
     return now;
   });
 }
+
+/** Removes one entry only, because concurrent requests can share a `requestTime`. */
+function refundRateLimit(
+  uid: string,
+  action: RateLimitedAction,
+  requestTime: number
+): Promise<void> {
+  const ref = getDocumentRef(COLLECTIONS.rateLimits(uid), action);
+  return runTransaction(async (transaction) => {
+    const requestTimes = (await readDocument(ref, transaction))?.requestTimes ?? [];
+    const refundedIndex = requestTimes.indexOf(requestTime);
+    if (refundedIndex !== -1) {
+      transaction.update(ref, {
+        requestTimes: requestTimes.filter((_, index) => index !== refundedIndex),
+      });
+    }
+  });
+}
+
+/** Counts one request before `work` starts, and refunds it when `work` rejects. */
+export async function runWithRateLimit<Result>(
+  uid: string,
+  action: RateLimitedAction,
+  work: () => Promise<Result>
+): Promise<Result> {
+  const requestTime = await consumeRateLimit(uid, action);
+  try {
+    return await work();
+  } catch (error) {
+    await refundRateLimit(uid, action, requestTime);
+    throw error;
+  }
+}

@@ -1,0 +1,2 @@
+export { createChatCompletionsModel } from './chatCompletionsModel';
+export * from './languageModel';
