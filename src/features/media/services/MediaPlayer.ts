@@ -1,16 +1,13 @@
 import type { MediaAsset } from '@couplet/domain';
 import { clamp } from 'es-toolkit';
-import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 
 import { defineSessionValue, type Session } from '@/lib/session';
 
 import { ensureLocalCopy } from './localMedia';
 import { advanceLoop, type Loop } from './loops';
-import { disposePlayer, setAudioMode } from './nativeAudio';
-
-/** Also the precision of a loop's end. */
-const STATUS_INTERVAL_MS = 100;
+import { createPlayer, disposePlayer, setAudioMode } from './nativeAudio';
 
 export interface Playback {
   status: 'paused' | 'loading' | 'playing' | 'unplayable';
@@ -96,11 +93,10 @@ class MediaPlayer {
     this.seek(asset, this.getPlayback(asset.id).positionSeconds + offsetSeconds);
   }
 
-  /** `play` applies the rate of a paused track, because on iOS setting one can start playback. */
   setRate(assetId: string, rate: number): void {
     this.update(assetId, { rate });
-    if (this.getPlayback(assetId).status === 'playing') {
-      this.track?.player.setPlaybackRate(rate, 'high');
+    if (this.track?.assetId === assetId) {
+      this.track.player.setPlaybackRate(rate, 'high');
     }
   }
 
@@ -127,7 +123,7 @@ class MediaPlayer {
     const { positionSeconds, rate } = this.getPlayback(assetId);
     if (this.track?.assetId !== assetId) {
       this.unload();
-      const player = createAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
+      const player = createPlayer(uri);
       const track = { assetId, player, pendingSeekCount: 0 };
       player.addListener('playbackStatusUpdate', (status) =>
         this.handleStatus(track, status)
@@ -186,7 +182,7 @@ class MediaPlayer {
     if (track?.assetId === assetId) {
       track.pendingSeekCount += 1;
       try {
-        // Without zero tolerances, iOS may land seconds away.
+        // The default tolerances let iOS pick any nearby position.
         await track.player.seekTo(positionSeconds, 0, 0);
       } finally {
         track.pendingSeekCount -= 1;

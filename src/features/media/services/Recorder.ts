@@ -158,8 +158,6 @@ export class Recorder {
 
   private async beginRecording(request: RecordingRequest): Promise<void> {
     getPlayer(this.session).pause();
-    // A native player that is still loaded would deactivate the audio session on iOS.
-    getPlayer(this.session).unload();
     await setAudioMode('recording');
     // Without options, iOS would reuse the previous recording's file.
     await this.nativeRecorder.prepareToRecordAsync(RECORDING_OPTIONS);

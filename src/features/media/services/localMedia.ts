@@ -71,6 +71,9 @@ async function downloadMedia(session: Session, asset: MediaAsset): Promise<Local
   try {
     onProgress(0);
     const url = await mediaStore.getUrl(asset.id, asset.projectId);
+    if (url === null && asset.uploadState === 'done') {
+      throw new Error(`the store has no file for uploaded asset ${asset.id}`);
+    }
     if (url === null) {
       return setLocalCopy(session, asset.id, { status: 'missing' });
     }

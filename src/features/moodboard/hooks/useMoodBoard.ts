@@ -25,7 +25,7 @@ export interface MoodBoard {
   entries: BoardEntry[];
 }
 
-/** The main track and the board with queued changes applied. Offline, it is always ready. */
+/** The main track and the board with queued changes applied. */
 export function useMoodBoard({
   id: projectId,
   mainAudioId,
@@ -48,6 +48,9 @@ export function useMoodBoard({
       (storedItems.status === 'loading' || storedAssets.status === 'loading')
     ) {
       return { status: 'loading' };
+    }
+    if (canWait && mainAudioId !== null && storedAssets.status === 'offline') {
+      return storedAssets;
     }
 
     const assets = getLoadedData(storedAssets) ?? [];
