@@ -1,0 +1,3 @@
+export * from './ideas';
+export * from './ideaSearch';
+export * from './types';

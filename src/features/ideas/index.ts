@@ -1,0 +1,11 @@
+export { CaptureIdeaButton } from './components/CaptureIdeaButton';
+export { CaptureScreen } from './components/CaptureScreen';
+export { IdeaMaintenance } from './components/IdeaMaintenance';
+export { IdeaScreen } from './components/IdeaScreen';
+export { IdeaSearchResults } from './components/IdeaSearchResults';
+export { IdeasScreen } from './components/IdeasScreen';
+export { IdeasStrip } from './components/IdeasStrip';
+export { useIdeas, useIdeaSearch } from './hooks/useIdeas';
+export { useNewIdeaActions } from './hooks/useNewIdeaActions';
+export { openCapture } from './services/ideaActions';
+export { ideaCollection } from './services/ideas';
