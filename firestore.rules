@@ -116,6 +116,35 @@ service cloud.firestore {
         allow create, update: if canWriteAs(uid) && isValidFolder(request.resource.data);
       }
 
+      match /ideas/{ideaId} {
+        function hasAudioContent(idea) {
+          return idea.kind == 'audio' && idea.text == null && idea.title.size() > 0
+            && isText(idea.mediaId, 128)
+            && idea.durationSeconds is number && idea.durationSeconds >= 0;
+        }
+
+        function hasTextContent(idea) {
+          return idea.kind == 'text' && idea.mediaId == null && idea.durationSeconds == null
+            && isText(idea.text, 20000) && idea.text.size() > 0;
+        }
+
+        function isValidIdea(idea) {
+          return hasExactFields(idea, [
+              'id', 'kind', 'title', 'text', 'mediaId', 'durationSeconds',
+              'convertedProjectId', 'createdAt', 'deletedAt'
+            ])
+            && idea.id == ideaId
+            && isText(idea.title, 100)
+            && (hasAudioContent(idea) || hasTextContent(idea))
+            && isOptionalId(idea.convertedProjectId)
+            && idea.createdAt is int
+            && (idea.deletedAt == null || idea.deletedAt is int);
+        }
+
+        allow create, update: if canWriteAs(uid) && isValidIdea(request.resource.data);
+        allow delete: if canWriteAs(uid);
+      }
+
       match /privateNotes/{projectId} {
         function isValidNote(note) {
           return hasExactFields(note, ['id', 'projectTitle', 'body', 'rev', 'updatedAt'])

@@ -15,7 +15,11 @@ import type { Studio } from './studio';
 const HOUR_MS = 60 * 60 * 1000;
 
 /** Stores an audio idea as it is after its upload. */
-export async function storeAudioIdea(owner: Profile, file: MediaFile, createdAt: number = Date.now()): Promise<Idea> {
+export async function storeAudioIdea(
+  owner: Profile,
+  file: MediaFile,
+  createdAt: number = Date.now()
+): Promise<Idea> {
   const idea = buildAudioIdea(file, createdAt);
   await setStoredDocument(COLLECTIONS.privateMediaAssets(owner.id), {
     ...buildMediaAsset(file, { ownerId: owner.id, projectId: null, createdAt }),
@@ -26,10 +30,21 @@ export async function storeAudioIdea(owner: Profile, file: MediaFile, createdAt:
 }
 
 /** Gives `owner` two audio ideas and three text ideas, one of them converted. */
-export async function fillIdeas(owner: Profile, convertedProjectId: string): Promise<void> {
+export async function fillIdeas(
+  owner: Profile,
+  convertedProjectId: string
+): Promise<void> {
   const now = Date.now();
-  await storeAudioIdea(owner, await buildSeededAudio(SEEDED_HUM_ID, 'Stairwell hum'), now - 2 * HOUR_MS);
-  await storeAudioIdea(owner, await buildSeededAudio(SEEDED_RIFF_ID, 'Low piano riff'), now - 70 * HOUR_MS);
+  await storeAudioIdea(
+    owner,
+    await buildSeededAudio(SEEDED_HUM_ID, 'Stairwell hum'),
+    now - 2 * HOUR_MS
+  );
+  await storeAudioIdea(
+    owner,
+    await buildSeededAudio(SEEDED_RIFF_ID, 'Low piano riff'),
+    now - 70 * HOUR_MS
+  );
   const textIdeas = [
     buildTextIdea(
       'seeded-line',
@@ -45,7 +60,11 @@ export async function fillIdeas(owner: Profile, convertedProjectId: string): Pro
       title: 'Radio song',
     },
     {
-      ...buildTextIdea('seeded-title', 'Last ferry out, and nobody waves', now - 900 * HOUR_MS),
+      ...buildTextIdea(
+        'seeded-title',
+        'Last ferry out, and nobody waves',
+        now - 900 * HOUR_MS
+      ),
       convertedProjectId,
     },
   ];

@@ -1,5 +1,6 @@
 import { seedCatalog } from './catalog';
 import { seedCollaboration } from './collaboration';
+import { seedIdeas } from './ideas';
 import { seedLyrics } from './lyrics';
 import { seedMoodBoard } from './moodboard';
 import { seedSplits } from './splits';
@@ -14,6 +15,7 @@ const SEED_STEPS: SeedStep[] = [
   seedCatalog,
   seedCollaboration,
   seedMoodBoard,
+  seedIdeas,
   seedVersionsAndNotes,
   seedSplits,
 ];

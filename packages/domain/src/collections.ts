@@ -1,5 +1,6 @@
 import type { CatalogEntry, Folder } from './catalog';
 import type { RateLimitUsage } from './core';
+import type { Idea } from './ideas';
 import type { BlockedProfile, Invitation, InviteLink } from './invitations';
 import type { Line, LineRevision, LyricReceipt, Section } from './lyrics';
 import type { MediaAsset } from './media';
@@ -68,6 +69,7 @@ export const COLLECTIONS = {
 
   folders: defineUserCollection<Folder>('folders'),
   catalogEntries: defineUserCollection<CatalogEntry>('catalogEntries'),
+  ideas: defineUserCollection<Idea>('ideas'),
   blockedProfiles: defineUserCollection<BlockedProfile>('blockedProfiles'),
   privateNotes: defineUserCollection<PrivateNote>('privateNotes'),
   privateMediaAssets: defineUserCollection<MediaAsset>('mediaAssets'),

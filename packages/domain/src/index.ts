@@ -2,6 +2,7 @@ export * from './account';
 export * from './catalog';
 export * from './collections';
 export * from './core';
+export * from './ideas';
 export * from './invitations';
 export * from './lyricText';
 export * from './lyrics';

@@ -21,6 +21,7 @@ export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { LargeTitleHeader, ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
+export { SearchMatchText } from './SearchMatchText';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { ActionSheet, type SheetAction } from './sheets/ActionSheet';

@@ -31,3 +31,8 @@ export function getInitials(displayName: string): string {
 export function getFirstName(displayName: string): string {
   return displayName.trim().replace(/\s.*/s, '');
 }
+
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+}

@@ -13,7 +13,9 @@ export function getIdeaSearchText({ title, text }: Idea): string {
 export function findMatchingLine(idea: Idea, terms: readonly string[]): string | null {
   const lines = (idea.text ?? '').split(LINE_BREAK).map((text) => {
     const normalizedText = normalizeCatalogText(text);
-    const matchingTerms = terms.filter((term) => matchesSearchTerms(normalizedText, [term]));
+    const matchingTerms = terms.filter((term) =>
+      matchesSearchTerms(normalizedText, [term])
+    );
     return { text, matchCount: matchingTerms.length };
   });
   const bestLine = maxBy(lines, ({ matchCount }) => matchCount);

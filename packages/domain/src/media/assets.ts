@@ -1,4 +1,4 @@
-import { LIMITS } from '../core';
+import { LIMITS, truncateText } from '../core';
 import {
   MEDIA_FORMATS,
   type MediaAsset,
@@ -27,5 +27,5 @@ export function buildMediaAsset(
 export function deriveMediaName(fileName: string): string {
   const trimmedName = fileName.normalize('NFC').trim();
   const baseName = trimmedName.replace(/\.[a-z0-9]{2,4}$/i, '').trim() || trimmedName;
-  return baseName.slice(0, LIMITS.titleLength).replace(/[\uD800-\uDBFF]$/, '');
+  return truncateText(baseName, LIMITS.titleLength);
 }

@@ -15,6 +15,7 @@ import {
   SectionHeader,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { IdeasStrip, useIdeas } from '@/features/ideas';
 import { SyncBanner } from '@/features/sync';
 import { getLoadedData } from '@/lib/queries';
 
@@ -38,6 +39,7 @@ function CatalogContent({ catalog, onCreateProject }: CatalogContentProps): Reac
   if (items.length === 0) {
     return (
       <ScrollView contentContainerStyle={[styles.emptyContent, { paddingBottom }]}>
+        <IdeasStrip />
         <EmptyCatalog onCreateProject={onCreateProject} />
         {footer}
       </ScrollView>
@@ -47,7 +49,12 @@ function CatalogContent({ catalog, onCreateProject }: CatalogContentProps): Reac
     <CatalogList
       items={items}
       tree={catalog.tree}
-      header={<SectionHeader title={t('songs')} style={styles.sectionHeader} />}
+      header={
+        <>
+          <IdeasStrip />
+          <SectionHeader title={t('songs')} style={styles.sectionHeader} />
+        </>
+      }
       footer={footer}
       paddingBottom={paddingBottom}
     />
@@ -58,7 +65,11 @@ export function CatalogScreen(): ReactElement {
   const { t } = useTranslation('catalog');
   const catalog = useCatalog();
   const [sheetName, setSheetName] = useState<CreationSheetName | null>(null);
-  const isSearchable = Boolean(getLoadedData(catalog)?.itemsByFolderId.get(null)?.length);
+  const ideas = useIdeas();
+  const isSearchable = Boolean(
+    getLoadedData(catalog)?.itemsByFolderId.get(null)?.length ||
+    getLoadedData(ideas)?.length
+  );
 
   return (
     <Screen>

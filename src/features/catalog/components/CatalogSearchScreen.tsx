@@ -18,13 +18,14 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
+  SearchMatchText,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { IdeaSearchResults, useIdeaSearch } from '@/features/ideas';
 
 import { useCatalog } from '../hooks/useCatalog';
 import { useCatalogSearch } from '../hooks/useCatalogSearch';
 import { CatalogList } from './CatalogList';
-import { SearchMatchText } from './SearchMatchText';
 
 interface SearchResultsProps {
   catalog: Catalog;
@@ -36,6 +37,7 @@ function SearchResults({ catalog, terms }: SearchResultsProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const results = useCatalogSearch(catalog, terms);
+  const ideas = useIdeaSearch(terms);
 
   function renderMatch(_item: CatalogItem, index: number): ReactNode {
     const match = results[index]?.match;
@@ -49,27 +51,31 @@ function SearchResults({ catalog, terms }: SearchResultsProps): ReactElement {
     return <SearchMatchText text={text} terms={terms} />;
   }
 
+  const emptyState =
+    terms.length === 0 ? (
+      <EmptyState
+        icon={Search}
+        title={t('search.promptTitle')}
+        message={t('search.promptMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title={t('search.noResultsTitle')}
+        message={t('search.noResultsMessage')}
+      />
+    );
+
   return (
     <CatalogList
       items={results.map(({ item }) => item)}
       tree={catalog.tree}
       renderSubtitle={renderMatch}
       paddingBottom={Math.max(insets.bottom, keyboardHeight) + SPACING.lg}
-      emptyState={
-        terms.length === 0 ? (
-          <EmptyState
-            icon={Search}
-            title={t('search.promptTitle')}
-            message={t('search.promptMessage')}
-          />
-        ) : (
-          <EmptyState
-            icon={SearchX}
-            title={t('search.noResultsTitle')}
-            message={t('search.noResultsMessage')}
-          />
-        )
+      footer={
+        ideas.length > 0 ? <IdeaSearchResults entries={ideas} terms={terms} /> : undefined
       }
+      emptyState={ideas.length > 0 ? undefined : emptyState}
     />
   );
 }

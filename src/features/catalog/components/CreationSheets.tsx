@@ -5,6 +5,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui';
+import { useNewIdeaActions } from '@/features/ideas';
 import { useOwnProfile } from '@/features/profile';
 import { createProject } from '@/features/project';
 import { useSession } from '@/lib/session';
@@ -32,6 +33,7 @@ export function CreationSheets({
   const { t } = useTranslation('catalog');
   const session = useSession();
   const profile = useOwnProfile();
+  const newIdeaActions = useNewIdeaActions();
   const createdProjectIdRef = useRef('');
   const close = (): void => onChangeSheet(null);
 
@@ -62,6 +64,8 @@ export function CreationSheets({
             isDisabled: !canCreateFolder,
             onPress: () => onChangeSheet('folder'),
           },
+          // Ideas are not filed in folders.
+          ...(parentId === null ? newIdeaActions : []),
         ]}
         onClose={close}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
 import { COVER_GRADIENTS } from '@/constants/theme';
+import { CaptureIdeaButton } from '@/features/ideas';
 import { ProjectCover } from '@/features/project';
 
 const [FRONT_GRADIENT, LEFT_GRADIENT, RIGHT_GRADIENT] = COVER_GRADIENTS;
@@ -47,6 +48,7 @@ export function EmptyCatalog({
       message={t('empty.message')}
     >
       <Button label={t('create.project')} icon={Plus} onPress={onCreateProject} />
+      <CaptureIdeaButton variant="secondary" />
     </EmptyState>
   );
 }

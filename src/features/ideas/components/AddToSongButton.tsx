@@ -1,4 +1,10 @@
-import { parseLyrics, type AudioIdea, type Idea, type Project, type TextIdea } from '@couplet/domain';
+import {
+  parseLyrics,
+  type AudioIdea,
+  type Idea,
+  type Project,
+  type TextIdea,
+} from '@couplet/domain';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -12,7 +18,11 @@ import { i18n } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 
 import { addAudioIdeaToProject } from '../services/conversion';
-import { openIdeaInProject, showAudioNotCopied, showSongLimit } from '../services/ideaActions';
+import {
+  openIdeaInProject,
+  showAudioNotCopied,
+  showSongLimit,
+} from '../services/ideaActions';
 
 interface DestinationSheetProps<IdeaKind extends Idea> extends SheetControlProps {
   idea: IdeaKind;
@@ -30,7 +40,11 @@ function showIdeaAdded(idea: Idea, { id, title }: Project): void {
   });
 }
 
-function AudioDestinationSheet({ idea, project, ...sheetProps }: DestinationSheetProps<AudioIdea>): ReactElement {
+function AudioDestinationSheet({
+  idea,
+  project,
+  ...sheetProps
+}: DestinationSheetProps<AudioIdea>): ReactElement {
   const { t } = useTranslation('ideas');
   const session = useSession();
 
@@ -47,7 +61,11 @@ function AudioDestinationSheet({ idea, project, ...sheetProps }: DestinationShee
       title={project.title}
       subtitle={t('addToSong.audience')}
       actions={[
-        { label: t('addToSong.board'), icon: LayoutGrid, onPress: () => addAudio('board') },
+        {
+          label: t('addToSong.board'),
+          icon: LayoutGrid,
+          onPress: () => addAudio('board'),
+        },
         {
           label: t('addToSong.mainTrack'),
           subtitle: project.mainAudioId ? t('addToSong.mainTrackHint') : undefined,
@@ -60,7 +78,11 @@ function AudioDestinationSheet({ idea, project, ...sheetProps }: DestinationShee
 }
 
 /** Loads the song's lyrics first: without them, the position of their end is unknown. */
-function LyricDestinationSheet({ idea, project, ...sheetProps }: DestinationSheetProps<TextIdea>): ReactElement {
+function LyricDestinationSheet({
+  idea,
+  project,
+  ...sheetProps
+}: DestinationSheetProps<TextIdea>): ReactElement {
   const { t } = useTranslation('ideas');
   const session = useSession();
   const { status } = useLyricsLoadState(useLyrics(project.id));
@@ -92,7 +114,13 @@ function LyricDestinationSheet({ idea, project, ...sheetProps }: DestinationShee
   );
 }
 
-export function AddToSongButton({ idea, isDisabled }: { idea: Idea; isDisabled: boolean }): ReactElement {
+export function AddToSongButton({
+  idea,
+  isDisabled,
+}: {
+  idea: Idea;
+  isDisabled: boolean;
+}): ReactElement {
   const { t } = useTranslation('ideas');
   const [sheetName, setSheetName] = useState<'project' | 'destination' | null>(null);
   const [project, setProject] = useState<Project | null>(null);
@@ -119,8 +147,12 @@ export function AddToSongButton({ idea, isDisabled }: { idea: Idea; isDisabled: 
         onSelect={selectProject}
         onClose={closeSheet}
       />
-      {project && idea.kind === 'audio' && <AudioDestinationSheet idea={idea} project={project} {...destinationProps} />}
-      {project && idea.kind === 'text' && <LyricDestinationSheet idea={idea} project={project} {...destinationProps} />}
+      {project && idea.kind === 'audio' && (
+        <AudioDestinationSheet idea={idea} project={project} {...destinationProps} />
+      )}
+      {project && idea.kind === 'text' && (
+        <LyricDestinationSheet idea={idea} project={project} {...destinationProps} />
+      )}
     </>
   );
 }

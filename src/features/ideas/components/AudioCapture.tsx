@@ -19,7 +19,10 @@ interface AudioCaptureProps {
 }
 
 /** Unmounting while it records saves the recording, and says so. */
-export function AudioCapture({ startsOnMount, onWriteInstead }: AudioCaptureProps): ReactElement {
+export function AudioCapture({
+  startsOnMount,
+  onWriteInstead,
+}: AudioCaptureProps): ReactElement {
   const { t } = useTranslation(['ideas', 'common']);
   const session = useSession();
   const insets = useSafeAreaInsets();
@@ -43,7 +46,10 @@ export function AudioCapture({ startsOnMount, onWriteInstead }: AudioCaptureProp
       showToast({
         message: t('capture.recordingSaved'),
         tone: 'success',
-        action: { label: t('common:actions.delete'), onPress: () => deleteIdea(session, idea) },
+        action: {
+          label: t('common:actions.delete'),
+          onPress: () => deleteIdea(session, idea),
+        },
       });
     }
   }

@@ -6,9 +6,18 @@ import { Button } from '@/components/ui';
 
 import { openCapture } from '../services/ideaActions';
 
-export function CaptureIdeaButton({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
+export function CaptureIdeaButton({
+  variant,
+}: {
+  variant: 'primary' | 'secondary';
+}): ReactElement {
   const { t } = useTranslation('ideas');
   return (
-    <Button variant={variant} icon={Mic} label={t('add.capture')} onPress={() => openCapture('audio')} />
+    <Button
+      variant={variant}
+      icon={Mic}
+      label={t('add.capture')}
+      onPress={() => openCapture('audio')}
+    />
   );
 }

@@ -45,7 +45,11 @@ export function CaptureScreen(): ReactElement {
           onWriteInstead={() => setSelectedMode('lyric')}
         />
       ) : (
-        <LyricForm draftId={NEW_IDEA_DRAFT_ID} submitLabel={t('capture.save')} onSubmit={saveLyric} />
+        <LyricForm
+          draftId={NEW_IDEA_DRAFT_ID}
+          submitLabel={t('capture.save')}
+          onSubmit={saveLyric}
+        />
       )}
     </Screen>
   );

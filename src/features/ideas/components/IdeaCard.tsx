@@ -1,3 +1,4 @@
+import { truncateText } from '@couplet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -41,7 +42,12 @@ interface IdeaCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IdeaCard({ entry: { idea, asset }, now, isCompact = false, style }: IdeaCardProps): ReactElement {
+export function IdeaCard({
+  entry: { idea, asset },
+  now,
+  isCompact = false,
+  style,
+}: IdeaCardProps): ReactElement {
   const { t } = useTranslation('ideas');
   const hasTitle = idea.title !== '';
   const textLineCount = (isCompact ? 3 : 5) - (hasTitle ? 1 : 0);
@@ -50,7 +56,7 @@ export function IdeaCard({ entry: { idea, asset }, now, isCompact = false, style
       <Touchable style={styles.target} onPress={() => openIdea(idea.id)}>
         {idea.kind === 'text' ? (
           <Text variant="control" weight="regular" numberOfLines={textLineCount}>
-            {idea.text.slice(0, EXCERPT_LENGTH)}
+            {truncateText(idea.text, EXCERPT_LENGTH)}
           </Text>
         ) : (
           <View style={styles.playerSpace} />
@@ -62,21 +68,39 @@ export function IdeaCard({ entry: { idea, asset }, now, isCompact = false, style
             </Text>
           )}
           <View style={styles.summaryLine}>
-            <Text variant="small" tone="secondary" isTabular numberOfLines={1} style={styles.summary}>
+            <Text
+              variant="small"
+              tone="secondary"
+              isTabular
+              numberOfLines={1}
+              style={styles.summary}
+            >
               {formatIdeaSummary(idea, now)}
             </Text>
             {isCompact && asset?.uploadState === 'local' && (
-              <StatusIcon icon={CloudOff} label={t('notUploaded')} color={COLORS.textSecondary} />
+              <StatusIcon
+                icon={CloudOff}
+                label={t('notUploaded')}
+                color={COLORS.textSecondary}
+              />
             )}
             {idea.convertedProjectId !== null && (
-              <StatusIcon icon={CircleCheck} label={t('converted')} color={COLORS.accent} />
+              <StatusIcon
+                icon={CircleCheck}
+                label={t('converted')}
+                color={COLORS.accent}
+              />
             )}
           </View>
         </View>
       </Touchable>
       {asset && (
         <View style={styles.player}>
-          <ClipPlayer asset={asset} name={idea.title} color={getProfileColor(asset.ownerId)} />
+          <ClipPlayer
+            asset={asset}
+            name={idea.title}
+            color={getProfileColor(asset.ownerId)}
+          />
         </View>
       )}
       {asset && !isCompact && <MediaStatusLine asset={asset} style={styles.status} />}

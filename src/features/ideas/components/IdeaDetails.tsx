@@ -39,7 +39,10 @@ interface IdeaDetailsProps {
   onEditText: () => void;
 }
 
-function IdeaContent({ entry: { idea, asset }, onEditText }: IdeaDetailsProps): ReactElement {
+function IdeaContent({
+  entry: { idea, asset },
+  onEditText,
+}: IdeaDetailsProps): ReactElement {
   const { t } = useTranslation('ideas');
   if (idea.kind === 'text') {
     return (
@@ -47,7 +50,14 @@ function IdeaContent({ entry: { idea, asset }, onEditText }: IdeaDetailsProps): 
         <Text variant="lyric" selectable>
           {idea.text}
         </Text>
-        <Button size="small" variant="secondary" icon={PenLine} label={t('detail.edit')} style={styles.editButton} onPress={onEditText} />
+        <Button
+          size="small"
+          variant="secondary"
+          icon={PenLine}
+          label={t('detail.edit')}
+          style={styles.editButton}
+          onPress={onEditText}
+        />
       </Card>
     );
   }
@@ -107,7 +117,11 @@ export function IdeaDetails({ entry, onEditText }: IdeaDetailsProps): ReactEleme
         title={t(`kind.${idea.kind}`)}
         actions={
           <>
-            <IconButton icon={Pencil} label={t('detail.rename')} onPress={() => setIsRenaming(true)} />
+            <IconButton
+              icon={Pencil}
+              label={t('detail.rename')}
+              onPress={() => setIsRenaming(true)}
+            />
             <IconButton icon={Trash} label={t('detail.delete')} onPress={handleDelete} />
           </>
         }
@@ -156,5 +170,9 @@ const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
   card: { gap: SPACING.md },
   editButton: { alignSelf: 'flex-start' },
-  footer: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md, gap: SPACING.sm },
+  footer: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+  },
 });

@@ -4,7 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, LoadableView, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  LoadableView,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '@/components/ui';
 import { RADII, SPACING } from '@/constants/theme';
 import { getLoadedData } from '@/lib/queries';
 import { useSession } from '@/lib/session';
@@ -20,7 +27,9 @@ function LoadedIdea({ entry }: { entry: IdeaEntry }): ReactElement {
   const { t } = useTranslation(['ideas', 'common']);
   const session = useSession();
   const { idea } = entry;
-  const [isEditing, setIsEditing] = useState(() => readDraft(session, idea.id) !== undefined);
+  const [isEditing, setIsEditing] = useState(
+    () => readDraft(session, idea.id) !== undefined
+  );
 
   if (!isEditing || idea.kind !== 'text') {
     return <IdeaDetails entry={entry} onEditText={() => setIsEditing(true)} />;
@@ -62,8 +71,15 @@ export function IdeaScreen(): ReactElement {
       <ScreenHeader />
       <LoadableView loadable={ideas} skeleton={skeleton}>
         {() => (
-          <EmptyState icon={Lightbulb} title={t('detail.unavailableTitle')} message={t('detail.unavailableMessage')}>
-            <Button label={t('detail.unavailableAction')} onPress={() => router.dismissTo('/ideas')} />
+          <EmptyState
+            icon={Lightbulb}
+            title={t('detail.unavailableTitle')}
+            message={t('detail.unavailableMessage')}
+          >
+            <Button
+              label={t('detail.unavailableAction')}
+              onPress={() => router.dismissTo('/ideas')}
+            />
           </EmptyState>
         )}
       </LoadableView>

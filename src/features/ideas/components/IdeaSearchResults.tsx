@@ -54,7 +54,10 @@ interface IdeaSearchResultsProps {
 }
 
 /** The ideas among the catalog's search results. */
-export function IdeaSearchResults({ entries, terms }: IdeaSearchResultsProps): ReactElement {
+export function IdeaSearchResults({
+  entries,
+  terms,
+}: IdeaSearchResultsProps): ReactElement {
   const now = useCurrentTime();
   return (
     <View>

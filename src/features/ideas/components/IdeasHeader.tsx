@@ -21,7 +21,9 @@ export function IdeasHeader({ ideaCount, query }: IdeasHeaderProps): ReactElemen
       action={
         <Touchable
           style={styles.link}
-          onPress={() => router.navigate({ pathname: '/ideas', params: query ? { query } : {} })}
+          onPress={() =>
+            router.navigate({ pathname: '/ideas', params: query ? { query } : {} })
+          }
         >
           <Text variant="small" weight="medium" tone="secondary">
             {t('seeAll', { count: ideaCount })}

@@ -59,7 +59,12 @@ function IdeaGrid({ entries }: { entries: IdeaEntry[] }): ReactElement {
 
   return (
     <>
-      <SearchField label={t('search')} value={query} containerStyle={styles.search} onChangeText={setQuery} />
+      <SearchField
+        label={t('search')}
+        value={query}
+        containerStyle={styles.search}
+        onChangeText={setQuery}
+      />
       <FlashList
         data={terms.length > 0 ? matchingEntries : entries}
         numColumns={2}
@@ -71,7 +76,11 @@ function IdeaGrid({ entries }: { entries: IdeaEntry[] }): ReactElement {
           </View>
         )}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t('noResults.title')} message={t('noResults.message')} />
+          <EmptyState
+            icon={SearchX}
+            title={t('noResults.title')}
+            message={t('noResults.message')}
+          />
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
@@ -93,7 +102,13 @@ export function IdeasScreen(): ReactElement {
     <Screen>
       <ScreenHeader
         title={t('title')}
-        actions={<IconButton icon={Plus} label={t('add.menu')} onPress={() => setIsMenuOpen(true)} />}
+        actions={
+          <IconButton
+            icon={Plus}
+            label={t('add.menu')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
       />
       <SyncBanner />
       <LoadableView loadable={ideas} skeleton={<GridSkeleton />}>
@@ -101,19 +116,32 @@ export function IdeasScreen(): ReactElement {
           entries.length > 0 ? (
             <IdeaGrid entries={entries} />
           ) : (
-            <EmptyState icon={Lightbulb} title={t('empty.title')} message={t('empty.message')}>
+            <EmptyState
+              icon={Lightbulb}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            >
               <CaptureIdeaButton variant="primary" />
             </EmptyState>
           )
         }
       </LoadableView>
-      <ActionSheet title={t('add.menu')} actions={newIdeaActions} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <ActionSheet
+        title={t('add.menu')}
+        actions={newIdeaActions}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SPACING.gutter, marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  search: {
+    marginHorizontal: SPACING.gutter,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
   grid: { paddingHorizontal: SPACING.gutter - SPACING.xs },
   cell: { flexGrow: 1, padding: SPACING.xs },
   card: { flexGrow: 1 },

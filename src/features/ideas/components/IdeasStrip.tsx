@@ -35,7 +35,13 @@ export function IdeasStrip(): ReactElement | null {
         contentContainerStyle={styles.cards}
       >
         {entries.slice(0, MAX_CARD_COUNT).map((entry) => (
-          <IdeaCard key={entry.idea.id} isCompact entry={entry} now={now} style={{ width: CARD_WIDTH * fontScale }} />
+          <IdeaCard
+            key={entry.idea.id}
+            isCompact
+            entry={entry}
+            now={now}
+            style={{ width: CARD_WIDTH * fontScale }}
+          />
         ))}
       </ScrollView>
     </View>
@@ -43,5 +49,9 @@ export function IdeasStrip(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  cards: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -67,7 +67,12 @@ export function LyricForm({
       )}
       <View style={styles.buttons}>
         {onDiscard && (
-          <Button variant="secondary" label={t('form.discard')} style={styles.button} onPress={discard} />
+          <Button
+            variant="secondary"
+            label={t('form.discard')}
+            style={styles.button}
+            onPress={discard}
+          />
         )}
         <Button
           label={submitLabel}

@@ -6,7 +6,11 @@ import { useProject } from '@/features/project';
 import { useSession } from '@/lib/session';
 
 import { convertIdea } from '../services/conversion';
-import { openIdeaInProject, showAudioNotCopied, showSongLimit } from '../services/ideaActions';
+import {
+  openIdeaInProject,
+  showAudioNotCopied,
+  showSongLimit,
+} from '../services/ideaActions';
 import { saveIdea } from '../services/ideas';
 
 export type ConversionState =

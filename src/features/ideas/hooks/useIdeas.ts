@@ -8,7 +8,12 @@ import {
 import { useMemo } from 'react';
 
 import { usePrivateAssets } from '@/features/media';
-import { getLoadedData, mapLoadable, useOwnDocuments, type Loadable } from '@/lib/queries';
+import {
+  getLoadedData,
+  mapLoadable,
+  useOwnDocuments,
+  type Loadable,
+} from '@/lib/queries';
 
 import { ideaCollection } from '../services/ideas';
 
@@ -37,7 +42,11 @@ export function useIdeas(): Loadable<IdeaEntry[]> {
 export function useIdeaSearch(terms: readonly string[]): IdeaEntry[] {
   const entries = getLoadedData(useIdeas());
   const index = useMemo(
-    () => (entries ?? []).map((entry) => ({ entry, searchText: getIdeaSearchText(entry.idea) })),
+    () =>
+      (entries ?? []).map((entry) => ({
+        entry,
+        searchText: getIdeaSearchText(entry.idea),
+      })),
     [entries]
   );
   return useMemo(

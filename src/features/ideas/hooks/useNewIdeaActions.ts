@@ -20,6 +20,11 @@ export function useNewIdeaActions(): SheetAction[] {
   return [
     { label: t('add.record'), icon: Mic, onPress: () => openCapture('audio') },
     { label: t('add.write'), icon: PenLine, onPress: () => openCapture('lyric') },
-    { label: t('add.import'), icon: FileMusic, isDisabled: isImporting, onPress: openPicker },
+    {
+      label: t('add.import'),
+      icon: FileMusic,
+      isDisabled: isImporting,
+      onPress: openPicker,
+    },
   ];
 }

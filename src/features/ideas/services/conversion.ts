@@ -29,7 +29,12 @@ export async function addAudioIdeaToProject(
   if (!asset) {
     throw new Error(`mediaId ${idea.mediaId} names no private asset on this phone`);
   }
-  await addPrivateAssetToProject(session, projectId, { ...asset, name: idea.title }, role);
+  await addPrivateAssetToProject(
+    session,
+    projectId,
+    { ...asset, name: idea.title },
+    role
+  );
 }
 
 /**

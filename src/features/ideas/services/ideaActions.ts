@@ -21,7 +21,9 @@ export function openIdea(ideaId: string): void {
 
 /** Opens the project on the tab that holds the idea's content. */
 export function openIdeaInProject({ kind }: Idea, projectId: string): void {
-  router.navigate(`/project/${projectId}?tab=${kind === 'audio' ? 'audio' : 'composition'}`);
+  router.navigate(
+    `/project/${projectId}?tab=${kind === 'audio' ? 'audio' : 'composition'}`
+  );
 }
 
 export function showIdeaSaved(

@@ -24,6 +24,17 @@ export interface RecorderControls {
   start: () => void;
 }
 
+/** The view that would show a failure to save is gone, so a toast shows it. */
+async function stopWithoutView(recorder: Recorder): Promise<void> {
+  const hasShownFailure = recorder.store.getState().status === 'failed';
+  await recorder.stop('user');
+  const state = recorder.store.getState();
+  if (state.status === 'failed' && !hasShownFailure) {
+    const key = state.reason === 'empty' ? 'nothingRecorded' : 'failure.notSaved';
+    showToast({ message: i18n.t(`recorder.${key}`, { ns: 'media' }), tone: 'error' });
+  }
+}
+
 /** Unmounting, backgrounding, a call and the time limit all save what was recorded. */
 export function useRecorder({
   onRecorded,
@@ -70,7 +81,7 @@ export function useRecorder({
     });
     return () => {
       subscription.remove();
-      void recorder.stop('user');
+      void stopWithoutView(recorder);
     };
   }, [recorder]);
 

@@ -18,6 +18,10 @@ export function AppLayout(): ReactElement {
         <MediaProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen
+              name="capture"
+              options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+            />
           </Stack>
           <SessionComponents />
         </MediaProvider>

@@ -2,11 +2,13 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Library from 'lucide-react-native/icons/library';
+import Mic from 'lucide-react-native/icons/mic';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingTabBar, type TabBarItem } from '@/components/navigation';
+import { openCapture } from '@/features/ideas';
 import { useInboxItemCount } from '@/features/inbox';
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
@@ -31,6 +33,11 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     <FloatingTabBar
       items={items}
       activeKey={state.routes[state.index]?.name ?? ''}
+      trailingAction={{
+        label: t('captureIdea'),
+        icon: Mic,
+        onPress: () => openCapture('audio'),
+      }}
       onSelect={selectTab}
     />
   );

@@ -1,4 +1,5 @@
 import { catalogEntryCollection, folderCollection } from '@/features/catalog';
+import { ideaCollection } from '@/features/ideas';
 import { blockedProfilesCollection } from '@/features/invitations';
 import { lyricEditsMutation } from '@/features/lyrics';
 import { MEDIA_MUTATIONS } from '@/features/media';
@@ -18,6 +19,7 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   updateProjectDeletionMutation,
   folderCollection.mutation,
   catalogEntryCollection.mutation,
+  ideaCollection.mutation,
   blockedProfilesCollection.mutation,
   savePrivateNoteMutation,
   lyricEditsMutation,

@@ -1,7 +1,7 @@
 import { markMatchingWords } from '@couplet/domain';
 import type { ReactElement } from 'react';
 
-import { Text } from '@/components/ui';
+import { Text } from './Text';
 
 interface SearchMatchTextProps {
   text: string;
