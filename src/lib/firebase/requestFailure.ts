@@ -1,11 +1,11 @@
-import { isErrorDetails, type ErrorReason } from '@couplet/domain';
+import { isErrorDetails, type ErrorDetails, type ErrorReason } from '@couplet/domain';
 import { FirebaseError } from 'firebase/app';
 
 /** `accessDenied` is a refusal by firestore.rules, which gives no reason. */
 export type RefusalReason = ErrorReason | 'accessDenied';
 
 export type RequestFailure =
-  | { kind: 'refused'; reason: RefusalReason; retryAt?: number }
+  | ({ kind: 'refused'; reason: RefusalReason } & Omit<ErrorDetails, 'reason'>)
   | { kind: 'unreachable' }
   | { kind: 'unexpected' };
 

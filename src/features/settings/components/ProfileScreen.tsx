@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Eye from 'lucide-react-native/icons/eye';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -21,7 +23,7 @@ import { SettingsSection } from './SettingsSection';
 import { SignOutSheet } from './SignOutSheet';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'notes']);
+  const { t } = useTranslation(['settings', 'notes', 'splits']);
   const profile = useOwnProfile();
   const user = useSignedInUser();
   const paddingBottom = useTabBarInset();
@@ -42,6 +44,19 @@ export function ProfileScreen(): ReactElement {
       />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <ProfileSummary profile={profile} />
+
+        <SettingsSection title={t('splits:credit.section')}>
+          <ListRow
+            icon={IdCard}
+            title={t('splits:credit.title')}
+            onPress={() => router.push('/settings/credit-details')}
+          />
+          <ListRow
+            icon={FileCheck}
+            title={t('splits:agreements.title')}
+            onPress={() => router.push('/settings/agreements')}
+          />
+        </SettingsSection>
 
         <SettingsSection title={t('privacy')}>
           <ListRow

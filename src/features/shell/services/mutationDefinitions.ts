@@ -10,6 +10,7 @@ import {
   updateProjectDetailsMutation,
 } from '@/features/project';
 import { savePrivateNoteMutation } from '@/features/notes';
+import { creditSettingsCollection } from '@/features/splits';
 import type { SessionMutation } from '@/lib/session';
 
 /** Every kind of queued write. The queue needs them at start-up to replay what it stored. */
@@ -21,6 +22,7 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   catalogEntryCollection.mutation,
   ideaCollection.mutation,
   blockedProfilesCollection.mutation,
+  creditSettingsCollection.mutation,
   savePrivateNoteMutation,
   lyricEditsMutation,
   ...MEDIA_MUTATIONS,

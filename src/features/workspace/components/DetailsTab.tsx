@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui';
 import { WritersCard } from '@/features/members';
+import { ExportSplitSheetRow, SplitsCard } from '@/features/splits';
 import { VersionsRow } from '@/features/versions';
 
 import { DetailsSummary } from './DetailsSummary';
@@ -13,8 +14,10 @@ export function DetailsTab({ project }: { project: Project }): ReactElement {
     <PaddedScrollView>
       <DetailsSummary project={project} />
       <WritersCard project={project} />
+      <SplitsCard project={project} />
       <ListGroup>
         <VersionsRow projectId={project.id} />
+        <ExportSplitSheetRow project={project} />
       </ListGroup>
     </PaddedScrollView>
   );

@@ -1,0 +1,1 @@
+export { SplitsScreen as default } from '@/features/splits';

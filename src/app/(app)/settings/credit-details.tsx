@@ -1,0 +1,1 @@
+export { CreditDetailsScreen as default } from '@/features/splits';
