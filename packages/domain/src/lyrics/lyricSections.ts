@@ -2,7 +2,7 @@ import { countBy, pick } from 'es-toolkit';
 
 import { assignPositions, comparePositions } from '../core';
 import { isActive } from './edits';
-import type { Line, LyricSection, Section, SectionKind } from './types';
+import type { Line, LyricDocuments, LyricSection, Section, SectionKind } from './types';
 
 /** Orders stored documents into the song. Deleted sections and lines are left out. */
 export function buildLyricSections(
@@ -44,7 +44,7 @@ export function numberSections<Item extends { kind: SectionKind }>(
 export function buildLyricDocuments(
   lyricSections: readonly LyricSection[],
   now: number
-): { sections: Section[]; lines: Line[] } {
+): LyricDocuments {
   return {
     sections: assignPositions(lyricSections).map(({ id, kind, position }) => ({
       id,

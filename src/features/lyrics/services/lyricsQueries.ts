@@ -5,6 +5,7 @@ import {
   type LineRevision,
   type LyricSection,
   type StoredDocument,
+  type LyricDocuments,
 } from '@couplet/domain';
 import { onSnapshot, where } from 'firebase/firestore';
 
@@ -13,7 +14,6 @@ import { fetchDocuments, getCollectionRef } from '@/lib/firebase';
 import { defineLiveCollection, type LiveQuery } from '@/lib/queries';
 import type { Session } from '@/lib/session';
 
-import type { LyricDocuments } from '../stores/storedCopy';
 import { getLyrics } from './lyricsRegistry';
 
 /** Reports only the documents that changed, and whether the server confirmed the snapshot. */

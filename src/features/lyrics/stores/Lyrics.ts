@@ -5,6 +5,7 @@ import {
   type EditGroup,
   type LyricsReader,
   type Section,
+  type LyricDocuments,
 } from '@couplet/domain';
 import { uniq } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -26,12 +27,7 @@ import {
   type Outbox,
   type SentBatch,
 } from './outbox';
-import {
-  createStoredCopy,
-  mergeDocuments,
-  type LyricDocuments,
-  type StoredCopy,
-} from './storedCopy';
+import { createStoredCopy, mergeDocuments, type StoredCopy } from './storedCopy';
 
 const DOCUMENTS_KEY_PREFIX = 'lyrics/documents/';
 const OUTBOX_KEY_PREFIX = 'lyrics/outbox/';

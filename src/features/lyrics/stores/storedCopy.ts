@@ -1,9 +1,4 @@
-import type { Line, LyricsReader, Section } from '@couplet/domain';
-
-export interface LyricDocuments {
-  sections: Section[];
-  lines: Line[];
-}
+import type { Line, LyricDocuments, LyricsReader } from '@couplet/domain';
 
 /** The newest server state that this phone has received. Immutable. */
 export interface StoredCopy extends LyricsReader, LyricDocuments {}

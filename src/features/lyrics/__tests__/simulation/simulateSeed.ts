@@ -1,10 +1,9 @@
-import { applyLyricEditsCallable } from '@couplet/domain';
+import { applyLyricEditsCallable, type LyricDocuments } from '@couplet/domain';
 import { randomInt, range, sample, sumBy } from 'es-toolkit';
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 
 import { resolveConflict } from '../../commands';
 import type { SentBatch } from '../../stores/outbox';
-import type { LyricDocuments } from '../../stores/storedCopy';
 import { createServer } from '../support';
 import { FakePhone } from '../support/FakePhone';
 import { Invariants } from './Invariants';

@@ -9,10 +9,10 @@ import {
   type LineRevision,
   type LyricSection,
   type Section,
+  type LyricDocuments,
 } from '@couplet/domain';
 
 import type { SentBatch } from '../../stores/outbox';
-import type { LyricDocuments } from '../../stores/storedCopy';
 
 export interface Commit extends EditBatchOutcome {
   uid: string;
