@@ -91,7 +91,7 @@ export function mergeWithPreviousLine(lyrics: Lyrics, lineId: string): CommandRe
   return commitGroups(lyrics, [group], getEndCaret(previousLine));
 }
 
-export function moveLineTo(
+function moveLineTo(
   lyrics: Lyrics,
   lineId: string,
   destination: LineDestination

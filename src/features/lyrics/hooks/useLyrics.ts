@@ -60,10 +60,6 @@ export function useLine(lyrics: Lyrics, lineId: string): VisibleLine | undefined
   return useStore(lyrics.view, (view) => selectLine(view, lineId));
 }
 
-export function useStoredLine(lyrics: Lyrics, lineId: string): Line | undefined {
-  return useStore(lyrics.view, (view) => view.stored.getLine(lineId));
-}
-
 export function useLyricConflicts(lyrics: Lyrics): LyricConflict[] {
   return useStore(lyrics.view, (view) => view.conflicts);
 }
