@@ -5,7 +5,6 @@ import {
   callAs,
   createSharedProject,
   createUser,
-  expectAllowed,
   expectDenied,
   getCollectionAs,
   getDocumentAs,

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '@couplet/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { createFakeSocialSignIn } from '../../dev/fakes/createFakeSocialSignIn';
 import {
@@ -27,7 +27,12 @@ async function signIn({ email, password }: TestAccount): Promise<void> {
   await press('Sign in');
 }
 
-afterEach(() => jest.restoreAllMocks());
+/** Calls the listener that the router registered, as the system does for a running app. */
+async function openLinkOnSignIn(url: string): Promise<void> {
+  await screen.findByRole('button', { name: 'Sign in' });
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+  await listener?.({ url });
+}
 
 test('a wrong password shows an inline error', async () => {
   const account = await createAccount();
@@ -53,20 +58,31 @@ test('the Google button is absent without a configured client id', async () => {
   expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
 });
 
-test('a link that arrives on the Sign in screen opens after signing in', async () => {
-  const user = await createUser();
-  const addLinkListener = jest.spyOn(Linking, 'addEventListener');
-  await renderApp();
-  await screen.findByRole('button', { name: 'Sign in' });
+describe('a link that arrives on the Sign in screen', () => {
+  test('opens after signing in', async () => {
+    const user = await createUser();
+    await renderApp();
 
-  for (const [, listener] of addLinkListener.mock.calls) {
-    await listener({ url: 'couplet://settings/profile' });
-  }
-  await signIn(user);
+    await openLinkOnSignIn('couplet://settings/profile');
+    await signIn(user);
 
-  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue(
-    user.displayName
-  );
+    expect(await screen.findByLabelText('Display name')).toHaveDisplayValue(
+      user.displayName
+    );
+  });
+
+  test('is not opened again for the next account', async () => {
+    const [user, nextUser] = await Promise.all([createUser(), createUser()]);
+    const { firebase } = await renderApp();
+    await openLinkOnSignIn('couplet://settings/profile');
+    await signIn(user);
+    await screen.findByLabelText('Display name');
+
+    await firebase.auth.signOut();
+    await signIn(nextUser);
+
+    expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
+  });
 });
 
 test('a taken handle is reported at its field', async () => {
