@@ -1,9 +1,11 @@
-import { COLLECTIONS } from '@couplet/domain';
+import { COLLECTIONS, deleteAccountCallable } from '@couplet/domain';
 import type { Page } from '@playwright/test';
 
 import { createFromMenu, getCatalogRow } from '../support/catalogPage';
 import {
+  callAs,
   createAccount,
+  createLyrics,
   createProject,
   createSharedProject,
   createUniqueId,
@@ -156,4 +158,17 @@ test('an interrupted account deletion resumes after a restart and clears the pho
   expect(await getStoredDocument(COLLECTIONS.projects, project.id)).toMatchObject({
     ownerId: cowriter.id,
   });
+});
+
+test('the lines of a deleted account read "Former member"', async ({ openApp }) => {
+  const { project, owner, cowriter } = await createSharedProject();
+  await createLyrics(project.id, cowriter, [
+    { kind: 'verse', lines: ['Frost on the seedlings'] },
+  ]);
+  const page = await openApp(owner, `/project/${project.id}`);
+  await expect(page.getByRole('img', { name: 'Written by Caleb Ruiz' })).toBeVisible();
+
+  await callAs(cowriter, deleteAccountCallable, {});
+
+  await expect(page.getByRole('img', { name: 'Written by Former member' })).toBeVisible();
 });

@@ -27,12 +27,15 @@ async function signIn({ email, password }: TestAccount): Promise<void> {
   await press('Sign in');
 }
 
-/** Calls the listener that the router registered, as the system does for a running app. */
+/** Calls the app's link listeners, as the system does for a running app. */
 async function openLinkOnSignIn(url: string): Promise<void> {
   await screen.findByRole('button', { name: 'Sign in' });
-  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
-  await listener?.({ url });
+  for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) {
+    await listener({ url });
+  }
 }
+
+beforeEach(() => jest.mocked(Linking.addEventListener).mockClear());
 
 test('a wrong password shows an inline error', async () => {
   const account = await createAccount();

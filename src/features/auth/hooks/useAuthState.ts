@@ -6,7 +6,11 @@ import { readLastUid, writeLastUid } from '../services/lastUid';
 import { subscribeToUser } from '../services/signedInUser';
 
 export type AuthState =
-  { status: 'restoring' } | { status: 'signedOut' } | { status: 'signedIn'; uid: string };
+  | { status: 'restoring' }
+  | { status: 'signedOut' }
+  | { status: 'signedIn'; uid: string }
+  /** Signed out, after being signed in since the hook mounted. */
+  | { status: 'sessionEnded' };
 
 function readInitialState(): AuthState {
   const uid = readLastUid();
@@ -25,8 +29,10 @@ export function useAuthState(): AuthState {
     () =>
       subscribeToUser(firebase, (user) => {
         writeLastUid(user?.uid ?? null);
-        setAuthState(
-          user ? { status: 'signedIn', uid: user.uid } : { status: 'signedOut' }
+        setAuthState(({ status }) =>
+          user
+            ? { status: 'signedIn', uid: user.uid }
+            : { status: status === 'signedIn' ? 'sessionEnded' : 'signedOut' }
         );
       }),
     [firebase]

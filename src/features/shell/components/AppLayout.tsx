@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { MediaProvider } from '@/features/media';
 
+import { useLatestLinkPath } from '../hooks/useLatestLinkPath';
 import { AuthGate } from './AuthGate';
+import { PendingLinkOpener } from './PendingLinkOpener';
 import { ProfileGate } from './ProfileGate';
 import { SessionComponents } from './SessionComponents';
 
@@ -12,6 +14,7 @@ import { SessionComponents } from './SessionComponents';
  * the router keeps the requested route and opens it once the stack mounts.
  */
 export function AppLayout(): ReactElement {
+  const linkPath = useLatestLinkPath();
   return (
     <AuthGate>
       <ProfileGate>
@@ -23,6 +26,7 @@ export function AppLayout(): ReactElement {
               options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
             />
           </Stack>
+          <PendingLinkOpener linkPath={linkPath} />
           <SessionComponents />
         </MediaProvider>
       </ProfileGate>

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { SignInScreen, useAuthState } from '@/features/auth';
 import { useDependencies } from '@/lib/dependencies';
@@ -21,28 +21,28 @@ function AccountSession({ uid, children }: AccountSessionProps): ReactElement {
   return <SessionProvider session={session}>{children}</SessionProvider>;
 }
 
-/** Forgets the route of an account that signed out, so that the next one starts at the Catalog. */
-function useResetRouteOnSignOut(isSignedIn: boolean): void {
+/** Remounts the layout at its first route, so that the next account starts at the Catalog. */
+function LayoutReset(): null {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const wasSignedIn = useRef(isSignedIn);
   useEffect(() => {
-    if (wasSignedIn.current && !isSignedIn) {
-      navigation.reset({ routes: [{ name: '(app)' }] });
-    }
-    wasSignedIn.current = isSignedIn;
-  }, [isSignedIn, navigation]);
+    // Without these, the route inherits the target of the last link from its parent.
+    const params = { screen: undefined, params: undefined };
+    navigation.reset({ routes: [{ name: '(app)', params }] });
+  }, [navigation]);
+  return null;
 }
 
 /** Renders `children` inside the signed-in account's session, or else Sign in. */
 export function AuthGate({ children }: { children: ReactNode }): ReactElement | null {
   const authState = useAuthState();
-  useResetRouteOnSignOut(authState.status === 'signedIn');
 
   switch (authState.status) {
     case 'restoring':
       return null;
     case 'signedOut':
       return <SignInScreen />;
+    case 'sessionEnded':
+      return <LayoutReset />;
     case 'signedIn':
       return (
         <AccountSession key={authState.uid} uid={authState.uid}>
