@@ -1,9 +1,9 @@
-export interface ObjectContent {
+interface ObjectContent {
   mime: string;
   byteCount: number;
 }
 
-export interface SignedUpload {
+interface SignedUpload {
   url: string;
   headers: Record<string, string>;
 }

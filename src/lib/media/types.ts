@@ -6,7 +6,7 @@ export interface TransferOptions {
   signal?: AbortSignal;
 }
 
-export type UploadMeta = Pick<MediaAsset, 'id' | 'projectId' | 'mime' | 'byteCount'> &
+type UploadMeta = Pick<MediaAsset, 'id' | 'projectId' | 'mime' | 'byteCount'> &
   TransferOptions;
 
 /** Where files are kept for other phones. Ids are asset ids. */
