@@ -7,6 +7,7 @@ import {
   getLineInput,
   pasteText,
   pressButton,
+  repeatKey,
 } from '../support/editorPage';
 import {
   createLyrics,
@@ -115,7 +116,7 @@ test("a co-writer's changes leave the caret where it was", async ({ openApp }) =
   const { ada, ben, path } = await createSong(['Gulls', 'Rope rain']);
   const [adaPage, benPage] = await Promise.all([openApp(ada, path), openApp(ben, path)]);
   await getLineInput(adaPage, 'Verse, line 2').press('Home');
-  for (const _ of 'Rope') await adaPage.keyboard.press('ArrowRight');
+  await repeatKey(adaPage, 'ArrowRight', 'Rope'.length);
 
   await getLineInput(benPage, 'Verse, line 2').press('Home');
   await benPage.keyboard.type('Old ');
@@ -126,6 +127,25 @@ test("a co-writer's changes leave the caret where it was", async ({ openApp }) =
   await expectVisibleLines(benPage, ['Gulls', 'Nets', 'Old Rope in the rain']);
 });
 
+test('typing on after a co-writer deletes the line offers to restore it', async ({
+  openApp,
+}) => {
+  const { ada, ben, id, path } = await createSong(['Gulls', 'Rope']);
+  const [adaPage, benPage] = await Promise.all([openApp(ada, path), openApp(ben, path)]);
+  await getLineInput(adaPage, 'Verse, line 2').press('End');
+  await getLineInput(benPage, 'Verse, line 2').click();
+  await pressButton(benPage, 'Line actions');
+  await pressButton(benPage, 'Delete line');
+  await appendToLine(benPage, 'Verse, line 1', ' sleep');
+  await expectStoredLines(id, ['Gulls sleep']);
+
+  await adaPage.keyboard.type(' holds');
+  await pressButton(adaPage, 'Choose a take for Verse, line 2');
+  await pressButton(adaPage, 'Restore with my take');
+
+  await expectStoredLines(id, ['Gulls sleep', 'Rope holds']);
+});
+
 test('fast typing across Return and Backspace loses nothing', async ({ openApp }) => {
   const { ada, id, path } = await createSong([]);
   const page = await openApp(ada, path);
@@ -133,7 +153,7 @@ test('fast typing across Return and Backspace loses nothing', async ({ openApp }
   const focusedInput = await page.evaluateHandle(() => document.activeElement);
 
   await page.keyboard.type('Gulls\nRope\n\nNobody\nsx');
-  for (const _ of 'sx\n') await page.keyboard.press('Backspace');
+  await repeatKey(page, 'Backspace', '\nsx'.length);
   await page.keyboard.type(' sailing');
 
   await expectStoredLines(id, ['Gulls', 'Rope', '', 'Nobody sailing']);

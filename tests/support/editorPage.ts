@@ -51,3 +51,7 @@ export async function pasteText(page: Page, text: string): Promise<void> {
 export async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
+
+export async function repeatKey(page: Page, key: string, count: number): Promise<void> {
+  for (let index = 0; index < count; index += 1) await page.keyboard.press(key);
+}
