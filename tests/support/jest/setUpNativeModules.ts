@@ -32,9 +32,12 @@ jest.mock('@lodev09/react-native-true-sheet', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest')
-);
+jest.mock('react-native-keyboard-controller', () => {
+  const libraryMock = jest.requireActual('react-native-keyboard-controller/jest');
+  // The library's mock is a plain ScrollView, without the real component's extra method.
+  libraryMock.KeyboardAwareScrollView.prototype.assureFocusedInputVisible = () => {};
+  return libraryMock;
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
