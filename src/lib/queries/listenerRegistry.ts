@@ -5,7 +5,7 @@ import { defineSessionValue, type Session } from '@/lib/session';
 
 import { writeCachedData, type LiveQuery } from './liveQueries';
 
-export type ListenerState =
+type ListenerState =
   | { status: 'connecting' }
   | { status: 'live' }
   | { status: 'failed'; error: unknown; restart: () => void };

@@ -71,6 +71,7 @@ export function CatalogRow({
         {project && !subtitle && (
           <AvatarStack
             writers={project.memberIds.map((memberId) => getWriter(project, memberId))}
+            size={isNarrow ? 'xs' : 'sm'}
             maxCount={isNarrow ? 2 : 3}
           />
         )}
