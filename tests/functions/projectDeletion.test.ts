@@ -5,6 +5,7 @@ import {
   type Project,
 } from '@couplet/domain';
 
+import { createFakeObjectStorage } from '../../dev/fakes/createFakeObjectStorage';
 import {
   purgeExpiredProjects,
   purgeProject,
@@ -20,6 +21,8 @@ import {
   listStoredDocuments,
 } from '../support/functions';
 import { inviteUser } from '../support/invitations';
+
+const objectStorage = createFakeObjectStorage();
 
 const VERSE = { kind: 'verse', lines: ['Salt on the window frame'] } as const;
 
@@ -95,7 +98,7 @@ describe('purgeExpiredProjects', () => {
   test('keeps a project that was deleted 29 days ago', async () => {
     const { project } = await createSharedProject({ deletedAt: getTimeDaysAgo(29) });
 
-    await purgeExpiredProjects(Date.now());
+    await purgeExpiredProjects(objectStorage, Date.now());
 
     expect(await getStoredProject(project)).toEqual(project);
   });
@@ -103,7 +106,7 @@ describe('purgeExpiredProjects', () => {
   test('removes a project that was deleted 31 days ago', async () => {
     const { project } = await createSharedProject({ deletedAt: getTimeDaysAgo(31) });
 
-    await purgeExpiredProjects(Date.now());
+    await purgeExpiredProjects(objectStorage, Date.now());
 
     expect(await getStoredProject(project)).toBeUndefined();
   });
@@ -111,7 +114,7 @@ describe('purgeExpiredProjects', () => {
   test('keeps a project that is not deleted, however old', async () => {
     const { project } = await createSharedProject({ updatedAt: getTimeDaysAgo(400) });
 
-    await purgeExpiredProjects(Date.now());
+    await purgeExpiredProjects(objectStorage, Date.now());
 
     expect(await getStoredProject(project)).toEqual(project);
   });
@@ -122,7 +125,7 @@ describe('purgeProject', () => {
     const { project } = await createSharedProject();
     await createLyrics(project.id, { id: project.ownerId }, [VERSE]);
 
-    await purgeProject(project.id);
+    await purgeProject(objectStorage, project.id);
 
     expect(await listStoredDocuments(COLLECTIONS.members(project.id))).toEqual([]);
     expect(await listStoredDocuments(COLLECTIONS.sections(project.id))).toEqual([]);
@@ -133,7 +136,7 @@ describe('purgeProject', () => {
     const { project, stranger } = await createSharedProject();
     const invitation = await inviteUser(project, stranger);
 
-    await purgeProject(project.id);
+    await purgeProject(objectStorage, project.id);
 
     expect(
       await getStoredDocument(COLLECTIONS.invitations, invitation.id)
@@ -144,7 +147,7 @@ describe('purgeProject', () => {
     const { project, cowriter } = await createSharedProject();
     await createFolder(cowriter, 'Demos', { projects: [project] });
 
-    await purgeProject(project.id);
+    await purgeProject(objectStorage, project.id);
 
     expect(await listStoredDocuments(COLLECTIONS.catalogEntries(cowriter.id))).toEqual(
       []
@@ -153,10 +156,10 @@ describe('purgeProject', () => {
 
   test('removes what was written after an earlier run', async () => {
     const { project } = await createSharedProject();
-    await purgeProject(project.id);
+    await purgeProject(objectStorage, project.id);
     await createLyrics(project.id, { id: project.ownerId }, [VERSE]);
 
-    await purgeProject(project.id);
+    await purgeProject(objectStorage, project.id);
 
     expect(await listStoredDocuments(COLLECTIONS.lines(project.id))).toEqual([]);
   });
