@@ -1,3 +1,4 @@
+import { seedAssistant } from './assistant';
 import { seedCatalog } from './catalog';
 import { seedCollaboration } from './collaboration';
 import { seedIdeas } from './ideas';
@@ -18,6 +19,7 @@ const SEED_STEPS: SeedStep[] = [
   seedIdeas,
   seedVersionsAndNotes,
   seedSplits,
+  seedAssistant,
 ];
 
 async function seedEmulators(): Promise<void> {

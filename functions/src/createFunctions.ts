@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './account';
+import { createAssistantFunctions } from './assistant';
 import { createInvitationFunctions } from './invitations';
 import type { LanguageModelDependencies } from './languageModel';
 import { createMediaFunctions, type ObjectStorage } from './media';
@@ -17,6 +18,7 @@ export interface FunctionDependencies extends LanguageModelDependencies {
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions({
   objectStorage,
+  ...languageModelDependencies
 }: FunctionDependencies): Record<string, unknown> {
   return {
     ...createProfileFunctions(),
@@ -26,6 +28,7 @@ export function createFunctions({
     ...createMoodBoardFunctions(objectStorage),
     ...createLyricsFunctions(),
     ...createVersionFunctions(),
+    ...createAssistantFunctions(languageModelDependencies),
     ...createMemberFunctions(),
     ...createSplitFunctions(),
     ...createInvitationFunctions(),

@@ -1,6 +1,7 @@
 import { COLLECTIONS, getPurgeCutoff } from '@couplet/domain';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { deleteAssistantMessages } from '../assistant';
 import { getCollectionRef, getDocumentRef, readDocument, readDocuments } from '../core';
 import { deleteProjectInvitations } from '../invitations';
 import { removeProjectObjects, type ObjectStorage } from '../media';
@@ -17,6 +18,7 @@ export async function purgeProject(
   const project = await readDocument(projectRef);
 
   await deleteProjectInvitations(projectId);
+  await deleteAssistantMessages(projectId, project?.participantIds ?? []);
   await removeProjectObjects(objectStorage, projectId);
   for (const subcollection of await projectRef.listCollections()) {
     await getFirestore().recursiveDelete(subcollection);

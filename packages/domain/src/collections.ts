@@ -1,3 +1,4 @@
+import type { AssistantMessage } from './assistant';
 import type { CatalogEntry, Folder } from './catalog';
 import type { RateLimitUsage } from './core';
 import type { Idea } from './ideas';
@@ -76,5 +77,6 @@ export const COLLECTIONS = {
   creditSettings: defineUserCollection<CreditDetailsSetting>('settings'),
   splitAgreements: defineUserCollection<SplitAgreement>('splitAgreements'),
   agreementLyrics: defineUserCollection<AgreementLyrics>('agreementLyrics'),
+  assistantMessages: defineUserCollection<AssistantMessage>('assistantMessages'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './assistant';
 export * from './catalog';
 export * from './collections';
 export * from './core';

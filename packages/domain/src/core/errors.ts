@@ -39,6 +39,8 @@ export const STATUS_CODE_BY_ERROR_REASON = {
   notAddedByCaller: 'permission-denied',
   mediaRemoved: 'not-found',
   uploadIncomplete: 'failed-precondition',
+
+  assistantUnavailable: 'unavailable',
 } as const;
 
 export type ErrorReason = keyof typeof STATUS_CODE_BY_ERROR_REASON;

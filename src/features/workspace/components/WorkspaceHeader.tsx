@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ScreenHeader } from '@/components/ui';
+import { AssistantButton } from '@/features/assistant';
 import { SaveStatus } from '@/features/sync';
 
 interface WorkspaceHeaderProps {
@@ -20,7 +21,12 @@ export function WorkspaceHeader({
     <ScreenHeader
       title={project.title}
       subtitle={<SaveStatus projectId={project.id} />}
-      actions={<IconButton icon={Lock} label={t('title')} onPress={onOpenNotes} />}
+      actions={
+        <>
+          <IconButton icon={Lock} label={t('title')} onPress={onOpenNotes} />
+          <AssistantButton project={project} />
+        </>
+      }
     />
   );
 }
