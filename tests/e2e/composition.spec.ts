@@ -127,6 +127,26 @@ test("a co-writer's changes leave the caret where it was", async ({ openApp }) =
   await expectVisibleLines(benPage, ['Gulls', 'Nets', 'Old Rope in the rain']);
 });
 
+test("an IME composition continues across a co-writer's new line", async ({
+  openApp,
+}) => {
+  const { ada, ben, id, path } = await createSong(['Gulls', 'Rope ']);
+  const [adaPage, benPage] = await Promise.all([openApp(ada, path), openApp(ben, path)]);
+  const ime = await adaPage.context().newCDPSession(adaPage);
+  await getLineInput(adaPage, 'Verse, line 2').press('End');
+  await ime.send('Input.imeSetComposition', {
+    text: 'うみ',
+    selectionStart: 2,
+    selectionEnd: 2,
+  });
+
+  await appendToLine(benPage, 'Verse, line 1', '\nNets');
+  await expectVisibleLines(adaPage, ['Gulls', 'Nets', 'Rope うみ']);
+  await ime.send('Input.insertText', { text: '海' });
+
+  await expectStoredLines(id, ['Gulls', 'Nets', 'Rope 海']);
+});
+
 test('typing on after a co-writer deletes the line offers to restore it', async ({
   openApp,
 }) => {
