@@ -4,7 +4,7 @@ import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 
 /** The column of initials. Lyrics and section labels start to its right. */
 export const CREDIT_WIDTH = SPACING.gutter + 34;
-export const LINE_PADDING = 5;
+const LINE_PADDING = 5;
 export const LINE_HEIGHT = TYPOGRAPHY.lyric.lineHeight + 2 * LINE_PADDING;
 
 const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;

@@ -3,7 +3,7 @@ import { getSectionLabel } from '@/features/project';
 
 import type { FocusState } from '../stores/editor';
 
-export interface SectionRowContent {
+interface SectionRowContent {
   type: 'section';
   id: string;
   label: string;

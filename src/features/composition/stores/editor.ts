@@ -5,7 +5,7 @@ import type { Lyrics } from '@/features/lyrics';
 
 import { createPresenceStore, type PresenceStore } from './presenceStore';
 
-export interface CaretRequest extends Cursor {
+interface CaretRequest extends Cursor {
   /** False when the caret only follows a co-writer's change to its line. */
   shouldFocus: boolean;
 }

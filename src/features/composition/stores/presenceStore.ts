@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { CowriterState } from '../services/presence/CowriterTracker';
 
-export interface CowriterCursor {
+interface CowriterCursor {
   writerId: string;
   offset: number;
 }

@@ -7,7 +7,7 @@ export const HEARTBEAT_INTERVAL_MS = 10_000;
 /** Firestore queues writes without limit, so a slow network would replay old keystrokes. */
 const MAX_UNACKNOWLEDGED_WRITE_COUNT = 2;
 
-export type PresenceFields = Omit<Presence, 'id' | 'writeCount'>;
+type PresenceFields = Omit<Presence, 'id' | 'writeCount'>;
 
 interface PublisherOptions {
   readFields: () => PresenceFields;
