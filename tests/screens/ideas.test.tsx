@@ -1,0 +1,94 @@
+import { COLLECTIONS } from '@couplet/domain';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { writeJournalEntry } from '@/features/media/services/recordingJournal';
+
+import { createMediaSession } from '../support/createMediaSession';
+import { bytesByUri, getDocumentUri } from '../support/createMemoryFiles';
+import { audioDevice, MockAudioRecorder } from '../support/jest/expoAudioMock';
+import { createUser, listStoredDocuments, renderApp } from '../support/screens';
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function startRecording() {
+  await pressButton('Record an idea');
+  await screen.findByText('Recording');
+  // A recording needs a duration above zero.
+  await screen.findByText(/^0:(?!00)/);
+}
+
+function findIdeaPlayButton() {
+  return screen.findByRole('button', { name: /^Play Take/ });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('going back while recording saves the recording and says so', async () => {
+  await renderApp({ user: await createUser() });
+  await startRecording();
+
+  router.back();
+
+  expect(await screen.findByText('Your recording is saved in Ideas')).toBeTruthy();
+  expect(await findIdeaPlayButton()).toBeTruthy();
+});
+
+test('an interrupted recording becomes an idea', async () => {
+  const record = jest.spyOn(MockAudioRecorder.prototype, 'record');
+  await renderApp({ user: await createUser() });
+  await startRecording();
+
+  record.mock.contexts[0].pause();
+
+  expect(await screen.findByText(/^Recording was interrupted/)).toBeTruthy();
+  expect(await findIdeaPlayButton()).toBeTruthy();
+});
+
+test('an empty recording is reported and creates no idea', async () => {
+  audioDevice.recordedByteCount = 28;
+  await renderApp({ user: await createUser() });
+  await startRecording();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Nothing was recorded.')).toBeTruthy();
+  expect(screen.queryByText('Ideas')).toBeNull();
+});
+
+test('a recording left by a crash becomes an idea', async () => {
+  const user = await createUser();
+  const recorderFileName = 'ExpoAudio/crashed.m4a';
+  bytesByUri.set(getDocumentUri(recorderFileName), new Uint8Array(4096));
+  writeJournalEntry(createMediaSession(user.id), {
+    id: 'crashed',
+    name: 'Take 1',
+    recorderFileName,
+  });
+
+  await renderApp({ user });
+
+  expect(await screen.findByText(/^A recording was recovered/)).toBeTruthy();
+  expect(await findIdeaPlayButton()).toBeTruthy();
+});
+
+test('an idea whose upload failed is uploaded after a restart', async () => {
+  const user = await createUser();
+  const { mediaStore } = await renderApp({ user });
+  jest.spyOn(mediaStore, 'put').mockRejectedValue(new Error('status 503'));
+  await startRecording();
+  await pressButton('Stop and save');
+  await pressButton('Open');
+  await screen.findByText('Upload failed. It’s safe on this phone.');
+
+  cleanup();
+  await renderApp({ user });
+
+  await waitFor(async () =>
+    expect(
+      await listStoredDocuments(COLLECTIONS.privateMediaAssets(user.id))
+    ).toMatchObject([{ uploadState: 'done' }])
+  );
+});
