@@ -9,7 +9,12 @@ const ROOTS = ['dev', 'functions', 'packages', 'src', 'tests'].map(
 );
 
 /** Prefixes of the packages that are published as ES modules, JSX or Flow. */
-const ESM_PACKAGES = ['syllable', 'normalize-strings', 'fractional-indexing'];
+const ESM_PACKAGES = [
+  'syllable',
+  'normalize-strings',
+  'cmu-pronouncing-dictionary',
+  'fractional-indexing',
+];
 const NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

@@ -14,5 +14,7 @@ export * from './notes';
 export * from './presence';
 export * from './profile';
 export * from './project';
+export * from './rhymes';
 export * from './splits';
+export * from './syllables';
 export * from './versions';

@@ -1,0 +1,65 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { chooseUnansweredWord, findRhymes } from '../findRhymes';
+
+const dictionary = readFileSync(
+  path.resolve(__dirname, '../../../../../assets/rhymeDictionary.yaml'),
+  'utf8'
+);
+
+function listSuggestions(word: string): string[] {
+  const { perfect, near } = findRhymes(dictionary, word);
+  return [...perfect, ...near];
+}
+
+test('separates perfect rhymes from near ones', () => {
+  const { perfect, near } = findRhymes(dictionary, 'dark');
+
+  expect(perfect).toEqual(expect.arrayContaining(['spark', 'park']));
+  expect(perfect).not.toContain('heart');
+  expect(near).toContain('heart');
+});
+
+test('lists common words first', () => {
+  const { perfect } = findRhymes(dictionary, 'light');
+
+  expect(perfect.slice(0, 3)).toEqual(['right', 'night', 'might']);
+});
+
+test('rhymes from the stressed vowel on', () => {
+  expect(findRhymes(dictionary, 'lonely').perfect).toEqual(['only']);
+});
+
+test('does not suggest the word itself', () => {
+  expect(listSuggestions('dark')).not.toContain('dark');
+});
+
+test.each([
+  ['a name', 'dark', 'clark'],
+  ['a name that is also a word', 'valley', 'sally'],
+  ['an abbreviation', 'me', 'tv'],
+  ['a slur', 'bag', 'fag'],
+])('does not suggest %s', (_, word, unexpectedWord) => {
+  expect(listSuggestions(word)).not.toContain(unexpectedWord);
+});
+
+test('looks up a name', () => {
+  expect(findRhymes(dictionary, 'Clark').perfect).toContain('dark');
+});
+
+test.each(['RUNNING', 'runnin’', "runnin'", 'runnin'])('reads %s as running', (word) => {
+  expect(findRhymes(dictionary, word).perfect).toContain('stunning');
+});
+
+test.each(['zzxq', '港', ''])('has no rhymes for "%s"', (word) => {
+  expect(listSuggestions(word)).toEqual([]);
+});
+
+test('expects an answer to the line two above', () => {
+  expect(chooseUnansweredWord(dictionary, ['grew', 'dark', 'knew'])).toBe('dark');
+});
+
+test('expects an answer to the line above once a couplet is closed', () => {
+  expect(chooseUnansweredWord(dictionary, ['dark', 'grew', 'knew'])).toBe('dark');
+});

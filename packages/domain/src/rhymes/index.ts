@@ -1,0 +1,3 @@
+export * from './dictionaryFormat';
+export * from './findRhymes';
+export * from './words';

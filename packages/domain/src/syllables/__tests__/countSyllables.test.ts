@@ -1,0 +1,84 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { dictionary } from 'cmu-pronouncing-dictionary';
+
+import { countSyllables } from '../countSyllables';
+
+test.each([
+  ["don't", 1],
+  ['don’t', 1],
+  ['didn’t', 2],
+  ["you're", 1],
+  ['we’ve', 1],
+  ['should’ve', 2],
+  ['it’ll', 2],
+  ['love’s', 1],
+  ['rose’s', 2],
+  ['’cause', 1],
+  ['ain’t', 1],
+])('counts the contraction %s as %i', (word, expected) => {
+  expect(countSyllables(word)).toBe(expected);
+});
+
+test.each([
+  ["runnin'", 2],
+  ['lovin’', 2],
+  ['cryin’', 2],
+  ['cryin', 2],
+  ['goin’', 2],
+  ['believin’', 3],
+])('counts %s, with its dropped g, as %i', (word, expected) => {
+  expect(countSyllables(word)).toBe(expected);
+});
+
+test.each(['crying', 'quiet', 'poem', 'being', 'café'])(
+  'separates the vowels of %s',
+  (word) => {
+    expect(countSyllables(word)).toBe(2);
+  }
+);
+
+test.each([
+  ['7', 2],
+  ['Route 66', 4],
+  ['1985', 5],
+  ['10,000 miles', 4],
+  ['4th of July', 4],
+])('counts the number in "%s" as spoken', (line, expected) => {
+  expect(countSyllables(line)).toBe(expected);
+});
+
+test('ignores case, punctuation and emoji', () => {
+  expect(countSyllables('  HOLD the—last… “ferry”! 🎵')).toBe(5);
+});
+
+test.each(['', '…', '夜の港で', 'Последний паром', 'hold me 오늘 밤', 'آخر عبّارة'])(
+  'has no count for "%s"',
+  (line) => {
+    expect(countSyllables(line)).toBe(0);
+  }
+);
+
+/** The count by each word's first pronunciation, or `null` if the dictionary lacks a word. */
+function countByDictionary(line: string): number | null {
+  const pronunciations = (line.toLowerCase().match(/[a-z']+/g) ?? []).map(
+    (word) => dictionary[word]
+  );
+  if (pronunciations.includes(undefined)) return null;
+  return pronunciations.join(' ').match(/\d/g)?.length ?? 0;
+}
+
+test('agrees with the pronouncing dictionary on 95% of ordinary lyric lines', () => {
+  const lines = readFileSync(path.join(__dirname, 'lyricLines.txt'), 'utf8')
+    .trim()
+    .split('\n')
+    .filter((line) => countByDictionary(line) !== null);
+
+  const exactLines = lines.filter(
+    (line) => countSyllables(line) === countByDictionary(line)
+  );
+
+  expect(lines.length).toBeGreaterThan(200);
+  expect(exactLines.length / lines.length).toBeGreaterThanOrEqual(0.95);
+});
