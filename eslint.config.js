@@ -11,6 +11,7 @@ const FEATURES_IN_IMPORT_ORDER = [
   'media',
   'notes',
   'rhymes',
+  'lineHistory',
   'moodboard',
   'versions',
   'invitations',

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { openSettings } from 'expo-linking';
 
 import { createApp } from '@/createApp';
+import { readAssetText } from '@/production/assetFiles';
 import { netInfoConnectivity } from '@/production/connectivity';
 import { documentFiles } from '@/production/documentFiles';
 import { connectToFirebase } from '@/production/firebaseConnection';
@@ -25,6 +26,7 @@ registerRootComponent(
     ),
     openSystemSettings: openSettings,
     pdf: nativePdfExporter,
+    readAssetText,
     socialSignIn: createGoogleSignIn(),
   })
 );

@@ -6,6 +6,7 @@ import { initializeApp } from 'firebase/app';
 
 import type { AppDependencies } from '@/lib/dependencies';
 import { createAuthPersistence } from '@/production/authPersistence';
+import { readAssetText } from '@/production/assetFiles';
 import { netInfoConnectivity } from '@/production/connectivity';
 import { documentFiles } from '@/production/documentFiles';
 import { nativePdfExporter } from '@/production/pdfExporter';
@@ -39,6 +40,7 @@ export function createPhoneDependencies(): AppDependencies {
     openSystemSettings: openSettings,
     connectivity: netInfoConnectivity,
     pdf: nativePdfExporter,
+    readAssetText,
     socialSignIn: createFakeSocialSignIn(),
   };
 }

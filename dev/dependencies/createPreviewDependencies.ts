@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui';
 import type { AppDependencies } from '@/lib/dependencies';
 
 import { DEV_PORTS, FIREBASE_OPTIONS, type EmulatorPorts } from '../emulatorProject';
+import { fetchAsset } from '../fakes/browserAssets';
 import { browserConnectivity } from '../fakes/browserConnectivity';
 import { browserPdfExporter } from '../fakes/browserPdfExporter';
 import { createBrowserFiles } from '../fakes/createBrowserFiles';
@@ -36,6 +37,7 @@ export function createPreviewDependencies(): AppDependencies {
       showToast({ message: 'On a phone, this opens Settings.' }),
     connectivity: browserConnectivity,
     pdf: browserPdfExporter,
+    readAssetText: async (assetModule) => (await fetchAsset(assetModule)).text(),
     socialSignIn: createFakeSocialSignIn(),
   };
 }

@@ -1,11 +1,11 @@
-import { Asset } from 'expo-asset';
-
 import { PAGE_MARGIN_POINTS, type PdfExporter } from '@/lib/pdf';
+
+import { fetchAsset } from './browserAssets';
 
 const LETTER_WIDTH_PIXELS = 816;
 
 async function readAssetBase64(assetModule: number): Promise<string> {
-  const response = await fetch(Asset.fromModule(assetModule).uri);
+  const response = await fetchAsset(assetModule);
   const bytes = new Uint8Array(await response.arrayBuffer());
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }

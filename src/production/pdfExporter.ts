@@ -1,9 +1,10 @@
-import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { PAGE_MARGIN_POINTS, type PdfExporter } from '@/lib/pdf';
+
+import { openAssetFile } from './assetFiles';
 
 const IOS_MARGINS = {
   top: PAGE_MARGIN_POINTS,
@@ -16,13 +17,7 @@ const IOS_MARGINS = {
 const ANDROID_TEXT_ZOOM_PERCENT = 100;
 
 export const nativePdfExporter: PdfExporter = {
-  readAssetBase64: async (assetModule) => {
-    const { localUri, name } = await Asset.fromModule(assetModule).downloadAsync();
-    if (localUri === null) {
-      throw new Error(`asset ${name} has no localUri after downloadAsync`);
-    }
-    return new File(localUri).base64();
-  },
+  readAssetBase64: async (assetModule) => (await openAssetFile(assetModule)).base64(),
 
   share: async ({ fileName, html }) => {
     const { uri } = await printToFileAsync({

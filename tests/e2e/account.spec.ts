@@ -166,9 +166,11 @@ test('the lines of a deleted account read "Former member"', async ({ openApp }) 
     { kind: 'verse', lines: ['Frost on the seedlings'] },
   ]);
   const page = await openApp(owner, `/project/${project.id}`);
-  await expect(page.getByRole('img', { name: 'Written by Caleb Ruiz' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Written by Caleb Ruiz' })).toBeVisible();
 
   await callAs(cowriter, deleteAccountCallable, {});
 
-  await expect(page.getByRole('img', { name: 'Written by Former member' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Written by Former member' })
+  ).toBeVisible();
 });

@@ -48,7 +48,7 @@ test('a co-writer sees a new line as it is typed, with initials and a cursor', a
   const newLine = getLineInput(benPage, 'Verse, line 4');
   await expect(newLine).toHaveValue(/^Till the t/);
   await expect(benPage.getByText('Ada is typing')).toBeVisible();
-  await expect(benPage.getByRole('img', { name: 'Written by Ada Quill' })).toHaveText(
+  await expect(benPage.getByRole('button', { name: 'Written by Ada Quill' })).toHaveText(
     'AQ'
   );
   await expect(benPage.getByRole('img', { name: 'Ada’s cursor' })).toBeVisible();
@@ -78,7 +78,7 @@ test('three lines edited offline sync on reconnection', async ({ openApp }) => {
     page.getByRole('button', { name: 'Offline – changes will sync' })
   ).toBeHidden();
   await expect(
-    page.getByRole('img', { name: 'Written by Ben Rook, edited by Ada Quill' })
+    page.getByRole('button', { name: 'Written by Ben Rook, edited by Ada Quill' })
   ).toHaveCount(3);
 });
 

@@ -2,6 +2,7 @@ export { ClipPlayer } from './components/ClipPlayer';
 export { MediaProvider } from './components/MediaProvider';
 export { MediaStatusLine } from './components/MediaStatusLine';
 export { MiniPlayer } from './components/MiniPlayer';
+export { PlayButton } from './components/PlayButton';
 export { RecordingView } from './components/RecordingView';
 export { RecordSheet } from './components/RecordSheet';
 export { TrackPlayer } from './components/TrackPlayer';

@@ -21,6 +21,8 @@ export interface AppDependencies {
   /** Opens this app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
   pdf: PdfExporter;
+  /** Returns the content of a bundled UTF-8 asset. */
+  readAssetText: (assetModule: number) => Promise<string>;
   /** `null` when no provider is configured. */
   socialSignIn: SocialSignIn | null;
 }

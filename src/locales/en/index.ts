@@ -7,6 +7,7 @@ import errors from './errors.json';
 import ideas from './ideas.json';
 import inbox from './inbox.json';
 import invitations from './invitations.json';
+import lineHistory from './lineHistory.json';
 import media from './media.json';
 import members from './members.json';
 import moodboard from './moodboard.json';
@@ -15,6 +16,7 @@ import navigation from './navigation.json';
 import notes from './notes.json';
 import profile from './profile.json';
 import project from './project.json';
+import rhymes from './rhymes.json';
 import search from './search.json';
 import settings from './settings.json';
 import splits from './splits.json';
@@ -33,6 +35,7 @@ export const ENGLISH_RESOURCES = {
   ideas,
   inbox,
   invitations,
+  lineHistory,
   media,
   members,
   moodboard,
@@ -41,6 +44,7 @@ export const ENGLISH_RESOURCES = {
   notes,
   profile,
   project,
+  rhymes,
   search,
   settings,
   splits,

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -59,6 +61,8 @@ export async function renderApp({
     mediaStore: createFakeMediaStore(createMemoryFiles(), writeTemporaryFile),
     openSystemSettings: jest.fn(),
     pdf: createFakePdfExporter(),
+    // Jest gives every asset the same id, and the dictionary is the only one with text.
+    readAssetText: () => readFile('assets/rhymeDictionary.yaml', 'utf8'),
     socialSignIn: createFakeSocialSignIn(),
     ...overrides,
   };

@@ -15,7 +15,7 @@ const SIBILANT_ENDING = /(?:[sxz]|[cs]h|[cgsz]e)$/;
 function isSyllabicContraction(stem: string, ending: string): boolean {
   switch (ending) {
     case "n't":
-      return !VOWEL_ENDING.test(stem);
+      return stem === 'have' || !VOWEL_ENDING.test(stem);
     case "'s":
       return SIBILANT_ENDING.test(stem);
     case "'d":

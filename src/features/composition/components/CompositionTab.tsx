@@ -15,6 +15,7 @@ import { usePresenceConnection } from '../hooks/usePresenceConnection';
 import { stopEditing } from '../services/editorCommands';
 import { createEditor } from '../stores/editor';
 import { ConflictReview } from './ConflictReview';
+import { EditorSheets } from './EditorSheets';
 import { EditorToolbar } from './EditorToolbar';
 import { LyricList } from './LyricList';
 import { LyricsSkeleton } from './LyricsSkeleton';
@@ -62,7 +63,10 @@ export function CompositionTab({ project }: { project: Project }): ReactElement 
           />
           {!isEditing && <DockedPlayer project={project} style={styles.player} />}
         </View>
-        {isEditing && <EditorToolbar onHeightChange={setToolbarHeight} />}
+        {isEditing && (
+          <EditorToolbar project={project} onHeightChange={setToolbarHeight} />
+        )}
+        <EditorSheets project={project} />
       </View>
     </EditorContext>
   );

@@ -1,3 +1,5 @@
+import type { Project } from '@couplet/domain';
+import History from 'lucide-react-native/icons/history';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Redo from 'lucide-react-native/icons/redo-2';
@@ -12,22 +14,30 @@ import { useStore } from 'zustand';
 import { IconButton, showToast } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
 import { redoEdit, undoEdit, useUndoState, type CommandResult } from '@/features/lyrics';
+import { useToolSetting } from '@/features/rhymes';
 
 import { useEditorContext } from '../hooks/EditorContext';
-import { followCommand, stopEditing } from '../services/editorCommands';
+import { followCommand, openSheet, stopEditing } from '../services/editorCommands';
+import { AudioButtons } from './AudioButtons';
+import { CaretRhymes } from './CaretRhymes';
 import { LineActions } from './LineActions';
 
 interface EditorToolbarProps {
+  project: Project;
   onHeightChange: (height: number) => void;
 }
 
 /** Mounted while a row has the caret. It rides on the keyboard. */
-export function EditorToolbar({ onHeightChange }: EditorToolbarProps): ReactElement {
+export function EditorToolbar({
+  project,
+  onHeightChange,
+}: EditorToolbarProps): ReactElement {
   const { t } = useTranslation('composition');
   const { editor } = useEditorContext();
   const insets = useSafeAreaInsets();
   const { canUndo, canRedo } = useUndoState(editor.lyrics);
   const lineId = useStore(editor.cursor, (cursor) => cursor?.lineId);
+  const showsRhymes = useToolSetting('showsRhymes');
   const [areLineActionsShown, setAreLineActionsShown] = useState(false);
 
   // Android's back button hides the keyboard without a blur event.
@@ -50,7 +60,11 @@ export function EditorToolbar({ onHeightChange }: EditorToolbarProps): ReactElem
     >
       <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
         <View style={styles.strip}>
-          {areLineActionsShown && lineId !== undefined && <LineActions lineId={lineId} />}
+          {areLineActionsShown && lineId !== undefined ? (
+            <LineActions lineId={lineId} />
+          ) : (
+            showsRhymes && <CaretRhymes />
+          )}
         </View>
         <View role="toolbar" aria-label={t('toolbar.label')} style={styles.buttons}>
           <IconButton
@@ -78,6 +92,15 @@ export function EditorToolbar({ onHeightChange }: EditorToolbarProps): ReactElem
             isDisabled={lineId === undefined}
             onPress={() => setAreLineActionsShown(!areLineActionsShown)}
           />
+          <IconButton
+            icon={History}
+            variant="ghost"
+            tone="primary"
+            label={t('toolbar.history')}
+            isDisabled={lineId === undefined}
+            onPress={() => lineId && openSheet(editor, { type: 'lineHistory', lineId })}
+          />
+          <AudioButtons project={project} />
           <IconButton
             icon={KeyboardOff}
             variant="ghost"

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { getWriter } from '@/features/project';
 
 import { useEditorContext } from '../hooks/EditorContext';
+import { openSheet } from '../services/editorCommands';
 import { CREDIT_WIDTH, LINE_HEIGHT } from './rowMetrics';
 
 interface LineCreditProps {
-  line: Pick<Line, 'authorId' | 'lastEditorId' | 'contributorIds'> | undefined;
+  line: Pick<Line, 'id' | 'authorId' | 'lastEditorId' | 'contributorIds'> | undefined;
   draftWriterId: string | null;
 }
 
@@ -27,19 +28,23 @@ function listCreditedIds({ line, draftWriterId }: LineCreditProps): string[] {
 
 export function LineCredit(props: LineCreditProps): ReactElement {
   const { t } = useTranslation('composition');
-  const { participants } = useEditorContext();
+  const { editor, participants } = useEditorContext();
+  const { line } = props;
   const writers = listCreditedIds(props).map((id) => getWriter({ participants }, id));
-  const [author, editor] = writers.map((writer) => writer.displayName);
+  const [author, lastEditor] = writers.map((writer) => writer.displayName);
   if (!author) return <View style={styles.credit} />;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={
-        editor ? t('line.editedBy', { author, editor }) : t('line.writtenBy', { author })
+    <Touchable
+      label={
+        lastEditor
+          ? t('line.editedBy', { author, editor: lastEditor })
+          : t('line.writtenBy', { author })
       }
+      accessibilityHint={t('line.historyHint')}
+      hitSlop={SPACING.xs}
       style={styles.credit}
+      onPress={() => line && openSheet(editor, { type: 'lineHistory', lineId: line.id })}
     >
       {writers.map(({ id, initials, color }) => (
         <Text
@@ -53,7 +58,7 @@ export function LineCredit(props: LineCreditProps): ReactElement {
           {initials}
         </Text>
       ))}
-    </View>
+    </Touchable>
   );
 }
 

@@ -8,6 +8,7 @@ import { TextInput, Touchable } from '@/components/ui';
 import { COLORS, SIZES, SPACING, withOpacity } from '@/constants/theme';
 import { useLine } from '@/features/lyrics';
 import { getWriter } from '@/features/project';
+import { SyllableCount } from '@/features/rhymes';
 
 import { useEditorContext } from '../hooks/EditorContext';
 import { useLineInput } from '../hooks/useLineInput';
@@ -88,7 +89,9 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactElement 
           >
             <GitCompareArrows size={SIZES.iconSmall} color={COLORS.warning} />
           </Touchable>
-        ) : null}
+        ) : (
+          <SyllableCount text={text} />
+        )}
       </View>
     </View>
   );

@@ -19,9 +19,9 @@ import { useEditorContext } from '../hooks/EditorContext';
 import { useEditorRows } from '../hooks/useEditorRows';
 import { stopEditing } from '../services/editorCommands';
 import type { EditorRow } from '../services/editorRows';
-import { AddSectionButton } from './AddSectionButton';
 import { EmptySongHint } from './EmptySongHint';
 import { LineRow } from './LineRow';
+import { LyricsFooter } from './LyricsFooter';
 import { LINE_HEIGHT } from './rowMetrics';
 import { SectionMenu } from './SectionMenu';
 import { SectionRow } from './SectionRow';
@@ -87,7 +87,7 @@ export function LyricList({
             <Fragment key={groupKey}>{groupRows.map(renderRow)}</Fragment>
           )
         )}
-        <AddSectionButton />
+        <LyricsFooter />
         {isEmptySong && <EmptySongHint />}
       </KeyboardAwareScrollView>
       <SectionMenu sectionId={menuSectionId} onClose={() => setMenuSectionId(null)} />

@@ -14,7 +14,12 @@ import {
 } from '@/features/lyrics';
 import { i18n } from '@/lib/i18n';
 
-import { clearFocus, requestCaret, type Editor } from '../stores/editor';
+import {
+  clearFocus,
+  requestCaret,
+  type Editor,
+  type EditorSheet,
+} from '../stores/editor';
 import { getBlankRowId } from './editorRows';
 import { applyTextChange, type TextChange } from './input/textChanges';
 
@@ -50,6 +55,11 @@ export function followCommand(editor: Editor, result: CommandResult): void {
 export function stopEditing(editor: Editor): void {
   clearFocus(editor);
   Keyboard.dismiss();
+}
+
+export function openSheet(editor: Editor, sheet: EditorSheet): void {
+  stopEditing(editor);
+  editor.sheet.setState(sheet, true);
 }
 
 /** Creates the line behind a blank row. Returns its id, or `null` at a limit. */

@@ -19,6 +19,11 @@ export interface FocusState {
   caretRequest: CaretRequest | null;
 }
 
+export type EditorSheet =
+  | { type: 'lineHistory'; lineId: string }
+  | { type: 'recording'; sectionId: string | undefined }
+  | { type: 'cutLines' | 'writingTools' };
+
 /** The state of one open Composition tab. */
 export interface Editor {
   lyrics: Lyrics;
@@ -26,6 +31,7 @@ export interface Editor {
   focus: StoreApi<FocusState>;
   cursor: StoreApi<Cursor | null>;
   presence: PresenceStore;
+  sheet: StoreApi<EditorSheet | null>;
 }
 
 const UNFOCUSED_STATE: FocusState = {
@@ -40,6 +46,7 @@ export function createEditor(lyrics: Lyrics): Editor {
     focus: createStore(() => UNFOCUSED_STATE),
     cursor: createStore<Cursor | null>(() => null),
     presence: createPresenceStore(),
+    sheet: createStore<EditorSheet | null>(() => null),
   };
 }
 

@@ -14,6 +14,7 @@ import { getPlayer } from '../services/MediaPlayer';
 interface PlayButtonProps {
   asset: MediaAsset;
   size?: number;
+  variant?: 'primary' | 'ghost';
   /** Replaces the asset's name in the accessible name. */
   name?: string;
 }
@@ -21,6 +22,7 @@ interface PlayButtonProps {
 export function PlayButton({
   asset,
   size,
+  variant = 'primary',
   name = asset.name,
 }: PlayButtonProps): ReactElement {
   const { t } = useTranslation('media');
@@ -30,8 +32,9 @@ export function PlayButton({
   const isActive = status === 'playing' || status === 'loading';
   return (
     <IconButton
-      variant="primary"
-      isFilled
+      variant={variant}
+      tone={variant === 'ghost' ? 'primary' : undefined}
+      isFilled={variant === 'primary'}
       size={size}
       icon={isActive ? Pause : Play}
       label={t(isActive ? 'player.pause' : 'player.play', { name })}

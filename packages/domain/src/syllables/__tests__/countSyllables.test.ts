@@ -9,6 +9,7 @@ test.each([
   ["don't", 1],
   ['don’t', 1],
   ['didn’t', 2],
+  ['haven’t', 2],
   ["you're", 1],
   ['we’ve', 1],
   ['should’ve', 2],
@@ -60,23 +61,26 @@ test.each(['', '…', '夜の港で', 'Последний паром', 'hold me 
   }
 );
 
-/** The count by each word's first pronunciation, or `null` if the dictionary lacks a word. */
-function countByDictionary(line: string): number | null {
-  const pronunciations = (line.toLowerCase().match(/[a-z']+/g) ?? []).map(
-    (word) => dictionary[word]
+function listWords(line: string): string[] {
+  return line.toLowerCase().match(/[a-z']+/g) ?? [];
+}
+
+/** One count for each pronunciation: "our" and "every" have two. */
+function listDictionaryCounts(word: string): number[] {
+  return [word, `${word}(1)`, `${word}(2)`].flatMap(
+    (key) => dictionary[key]?.match(/\d/g)?.length ?? []
   );
-  if (pronunciations.includes(undefined)) return null;
-  return pronunciations.join(' ').match(/\d/g)?.length ?? 0;
 }
 
 test('agrees with the pronouncing dictionary on 95% of ordinary lyric lines', () => {
   const lines = readFileSync(path.join(__dirname, 'lyricLines.txt'), 'utf8')
     .trim()
     .split('\n')
-    .filter((line) => countByDictionary(line) !== null);
+    .map(listWords)
+    .filter((words) => words.every((word) => word in dictionary));
 
-  const exactLines = lines.filter(
-    (line) => countSyllables(line) === countByDictionary(line)
+  const exactLines = lines.filter((words) =>
+    words.every((word) => listDictionaryCounts(word).includes(countSyllables(word)))
   );
 
   expect(lines.length).toBeGreaterThan(200);

@@ -1,0 +1,2 @@
+export { CutLinesSheet } from './components/CutLinesSheet';
+export { LineHistorySheet } from './components/LineHistorySheet';
