@@ -1,4 +1,4 @@
-import { getIdeaTitle, LIMITS } from '@couplet/domain';
+import { LIMITS } from '@couplet/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Music from 'lucide-react-native/icons/music';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -30,6 +30,7 @@ import { useSession } from '@/lib/session';
 import { useConversion, type Conversion } from '../hooks/useConversion';
 import type { IdeaEntry } from '../hooks/useIdeas';
 import { usePausePlaybackOnBlur } from '../hooks/usePausePlaybackOnBlur';
+import { hasDraft } from '../services/drafts';
 import { deleteIdea } from '../services/ideaActions';
 import { saveIdea } from '../services/ideas';
 import { AddToSongButton } from './AddToSongButton';
@@ -44,6 +45,7 @@ function IdeaContent({
   onEditText,
 }: IdeaDetailsProps): ReactElement {
   const { t } = useTranslation('ideas');
+  const session = useSession();
   if (idea.kind === 'text') {
     return (
       <Card style={styles.card}>
@@ -54,7 +56,7 @@ function IdeaContent({
           size="small"
           variant="secondary"
           icon={PenLine}
-          label={t('detail.edit')}
+          label={t(hasDraft(session, idea.id) ? 'detail.resumeEdit' : 'detail.edit')}
           style={styles.editButton}
           onPress={onEditText}
         />
@@ -129,15 +131,18 @@ export function IdeaDetails({ entry, onEditText }: IdeaDetailsProps): ReactEleme
       <SyncBanner />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <Text role="heading" variant="heading">
-            {getIdeaTitle(idea)}
-          </Text>
+          {idea.title !== '' && (
+            <Text role="heading" variant="heading">
+              {idea.title}
+            </Text>
+          )}
           <Text variant="small" tone="secondary">
             {t('detail.captured', { time: formatDateTime(idea.createdAt) })}
           </Text>
         </View>
         <ConversionNotice {...conversion} />
         <IdeaContent entry={entry} onEditText={onEditText} />
+        <AddToSongButton idea={idea} isDisabled={isAudioMissing} />
       </ScrollView>
       <View style={styles.footer}>
         <Button
@@ -147,7 +152,6 @@ export function IdeaDetails({ entry, onEditText }: IdeaDetailsProps): ReactEleme
           isDisabled={isAudioMissing && !isConverted}
           onPress={conversion.convert}
         />
-        <AddToSongButton idea={idea} isDisabled={isAudioMissing} />
       </View>
       <PromptSheet
         title={t('detail.rename')}
@@ -173,6 +177,5 @@ const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.md,
-    gap: SPACING.sm,
   },
 });

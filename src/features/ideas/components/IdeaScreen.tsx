@@ -17,7 +17,7 @@ import { getLoadedData } from '@/lib/queries';
 import { useSession } from '@/lib/session';
 
 import { useIdeas, type IdeaEntry } from '../hooks/useIdeas';
-import { readDraft } from '../services/drafts';
+import { hasDraft } from '../services/drafts';
 import { saveIdea } from '../services/ideas';
 import { IdeaDetails } from './IdeaDetails';
 import { LyricForm } from './LyricForm';
@@ -27,9 +27,7 @@ function LoadedIdea({ entry }: { entry: IdeaEntry }): ReactElement {
   const { t } = useTranslation(['ideas', 'common']);
   const session = useSession();
   const { idea } = entry;
-  const [isEditing, setIsEditing] = useState(
-    () => readDraft(session, idea.id) !== undefined
-  );
+  const [isEditing, setIsEditing] = useState(() => hasDraft(session, idea.id));
 
   if (!isEditing || idea.kind !== 'text') {
     return <IdeaDetails entry={entry} onEditText={() => setIsEditing(true)} />;

@@ -12,7 +12,7 @@ import { IdeasHeader } from './IdeasHeader';
 
 const MAX_CARD_COUNT = 10;
 /** In points at 100% text size. */
-const CARD_WIDTH = 152;
+const CARD_WIDTH = 160;
 
 /** The newest ideas, for the top of the catalog. It renders nothing without ideas. */
 export function IdeasStrip(): ReactElement | null {

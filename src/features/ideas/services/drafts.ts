@@ -9,6 +9,10 @@ export function readDraft({ storage }: Session, draftId: string): string | undef
   return storage.read<string>(KEY_PREFIX + draftId);
 }
 
+export function hasDraft(session: Session, draftId: string): boolean {
+  return readDraft(session, draftId) !== undefined;
+}
+
 export function writeDraft({ storage }: Session, draftId: string, text: string): void {
   storage.write(KEY_PREFIX + draftId, text);
 }
