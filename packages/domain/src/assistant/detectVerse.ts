@@ -8,16 +8,20 @@ import {
   CRAFT_TERMS,
   DISCUSSION_TERMS,
   EXERCISE_ANNOUNCEMENTS,
+  FIRST_PERSON_PLURAL_WORDS,
   FIRST_PERSON_WORDS,
   INSTRUCTION_OPENINGS,
   LYRIC_IMAGERY,
+  TOPIC_OPENINGS,
   VOCATIVES,
 } from './vocabulary';
 import { countWords, listFoldedWords } from './words';
 
 const VERSE_LINE_COUNT = 3;
 const MIN_VERSE_SCORE = 2;
-const MIN_QUESTION_VERSE_SCORE = 3;
+/** Higher, because coaching questions can rhyme by chance. */
+const MIN_QUESTION_VERSE_SCORE = 4;
+const MIN_LIST_LYRIC_WORD_COUNT = 4;
 const LONG_LINE_WORD_COUNT = 15;
 const PARAGRAPH_WORD_COUNT = 24;
 const RHYME_DISTANCES = [-2, -1, 1, 2];
@@ -39,8 +43,6 @@ interface AnalyzedLine extends VerseCandidate {
 interface ScoredLine extends AnalyzedLine {
   /** Positive when the line reads as sung, negative when it reads as coaching. */
   score: number;
-  /** Whether anything but rhyme marks the line as sung. */
-  hasLyricEvidence: boolean;
 }
 
 function analyzeLine(line: VerseCandidate): AnalyzedLine {
@@ -73,11 +75,14 @@ function checkHasRhyme(
   );
 }
 
-/** Prose ends its lines with its sentences. An item of any list may lack punctuation. */
-function checkIsOpenEnded({ ending, isQuestion, isListItem }: AnalyzedLine): boolean {
-  return isListItem
-    ? COMMA_ENDING.test(ending)
-    : !isQuestion && !STATEMENT_ENDING.test(ending);
+/** Prose ends its lines with its sentences, except in a list of topics. */
+function checkIsOpenEnded(line: AnalyzedLine): boolean {
+  const isTopic =
+    line.isFragment ||
+    (line.isListItem &&
+      (TOPIC_OPENINGS.test(line.foldedText) ||
+        countWords(line.text) < MIN_LIST_LYRIC_WORD_COUNT));
+  return isTopic ? COMMA_ENDING.test(line.ending) : !STATEMENT_ENDING.test(line.ending);
 }
 
 function scoreLyricEvidence(
@@ -85,13 +90,24 @@ function scoreLyricEvidence(
   block: ReplyBlock,
   hasRhyme: boolean
 ): number {
-  return countTrue([
-    checkIsOpenEnded(line),
-    FIRST_PERSON_WORDS.test(line.foldedText),
-    VOCATIVES.test(line.foldedText),
-    hasRhyme && LYRIC_IMAGERY.test(line.foldedText),
-    !line.isQuestion && (line.isSetOff || block.hasSectionLabel),
+  const { foldedText } = line;
+  const isFirstPerson = FIRST_PERSON_WORDS.test(foldedText);
+  const commonScore = countTrue([
+    hasRhyme,
+    hasRhyme && LYRIC_IMAGERY.test(foldedText),
+    VOCATIVES.test(foldedText),
   ]);
+  if (line.isQuestion) {
+    return commonScore + (isFirstPerson ? 2 : 0);
+  }
+  return (
+    commonScore +
+    countTrue([
+      isFirstPerson || FIRST_PERSON_PLURAL_WORDS.test(foldedText),
+      checkIsOpenEnded(line),
+      line.isSetOff || block.hasSectionLabel,
+    ])
+  );
 }
 
 function scoreCoachingEvidence({ text, foldedText }: AnalyzedLine): number {
@@ -102,7 +118,7 @@ function scoreCoachingEvidence({ text, foldedText }: AnalyzedLine): number {
     countTrue([
       DISCUSSION_TERMS.test(foldedText),
       CONVERSATION_PHRASES.test(foldedText),
-      INSTRUCTION_OPENINGS.test(foldedText),
+      INSTRUCTION_OPENINGS.test(foldedText) && !FIRST_PERSON_WORDS.test(foldedText),
       wordCount > LONG_LINE_WORD_COUNT,
       splitSentences(text).length > 1,
     ]),
@@ -114,11 +130,11 @@ function scoreLines(block: ReplyBlock): ScoredLine[] {
   const lines = block.lines.map(analyzeLine);
   return lines.map((line, index) => {
     const neighbours = RHYME_DISTANCES.map((distance) => lines[index + distance]);
-    const hasRhyme = checkHasRhyme(line, neighbours);
-    const lyricEvidence = scoreLyricEvidence(line, block, hasRhyme);
     const score =
-      Number(hasRhyme) + lyricEvidence - scoreCoachingEvidence(line) - Number(isExercise);
-    return { ...line, score, hasLyricEvidence: lyricEvidence > 0 };
+      scoreLyricEvidence(line, block, checkHasRhyme(line, neighbours)) -
+      scoreCoachingEvidence(line) -
+      Number(isExercise);
+    return { ...line, score };
   });
 }
 
@@ -130,23 +146,15 @@ function checkHasUniformLayout(lines: ScoredLine[]): boolean {
   return new Set(layouts).size === 1 && new Set(gaps).size === 1;
 }
 
-/** Coaching questions can rhyme by chance, so questions need more than rhyme. */
-function checkHasVerseScore(lines: ScoredLine[]): boolean {
-  const totalScore = sumBy(lines, (line) => line.score);
-  const questionCount = lines.filter((line) => line.isQuestion).length;
-  return questionCount > 1
-    ? totalScore >= MIN_QUESTION_VERSE_SCORE &&
-        lines.some((line) => line.hasLyricEvidence)
-    : totalScore >= MIN_VERSE_SCORE;
-}
-
 /** A neutral first or last line belongs to the verse only when it is laid out like the others. */
 function checkIsVerse(lines: ScoredLine[]): boolean {
+  const questionCount = lines.filter((line) => line.isQuestion).length;
+  const minScore = questionCount > 1 ? MIN_QUESTION_VERSE_SCORE : MIN_VERSE_SCORE;
   const hasNeutralEdge = lines[0]?.score === 0 || lines.at(-1)?.score === 0;
   return (
     lines.every((line) => line.score >= 0) &&
     (!hasNeutralEdge || checkHasUniformLayout(lines)) &&
-    checkHasVerseScore(lines)
+    sumBy(lines, (line) => line.score) >= minScore
   );
 }
 

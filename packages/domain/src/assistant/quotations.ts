@@ -5,7 +5,7 @@ const INNER_APOSTROPHE = [
   `(?<=${LETTER})['’](?=${LETTER})`,
   // A dropped g, as in "runnin'".
   `(?<=${LETTER}[^ae\\s]in| 'n| ’n)['’](?!${LETTER})`,
-  `(?<= )['’](?=${ELIDED_WORD})`,
+  `(?<=[ ‘])['’](?=${ELIDED_WORD})`,
 ].join('|');
 
 /** Each body stops at the next opening mark, so that matching takes linear time. */

@@ -9,6 +9,8 @@ interface Sentence {
 /** The period of a list number ends no sentence. */
 const SENTENCE_END = /(?:(?<!^\d{1,2})[.!?؟।][)\]]?(?=\s)|[。！？]+|\n)\s*/gm;
 
+const URL_PATH = /(?:https?:\/\/|\.[a-z]{2,6}\/)\S*[^\s?!.,)]/g;
+
 const QUESTION_MARK = new RegExp(
   [
     // A URL's query follows its question mark without a space.
@@ -34,7 +36,9 @@ function checkIsQuestion(text: string, maskedText: string): boolean {
 
 /** A question mark within a quotation or a URL makes no question. */
 export function splitSentences(plainText: string): Sentence[] {
-  const maskedText = maskQuotations(plainText);
+  const maskedText = maskQuotations(plainText).replace(URL_PATH, (path) =>
+    path.replaceAll('?', 'x')
+  );
   const ends = Array.from(
     maskedText.matchAll(SENTENCE_END),
     (match) => match.index + match[0].length

@@ -8,6 +8,8 @@ export interface VerseCandidate {
   /** Without its label, and with the quotations within it masked. */
   text: string;
   isListItem: boolean;
+  /** Followed a label, or is one of several short alternatives between slashes. */
+  isFragment: boolean;
   isSetOff: boolean;
   isAfterBlankLine: boolean;
 }
@@ -20,6 +22,7 @@ export interface ReplyBlock {
   lines: VerseCandidate[];
 }
 
+const ALTERNATIVE_MARKER = '/';
 const INLINE_SEPARATOR = /(?<!\d)[/／|｜]/;
 const CLAUSE_BOUNDARY = /(?<=[:.!?]["”]?) (?=\S)|(?<=["”]) (?=\p{L})/u;
 const LINE_LABEL =
@@ -33,7 +36,9 @@ function splitInlineLines(line: MarkdownLine): MarkdownLine[] {
   if (!innerWordCounts.some((wordCount) => wordCount >= 2)) {
     return [line];
   }
-  const listMarker = innerWordCounts.some((wordCount) => wordCount >= 3) ? '' : '/';
+  const listMarker = innerWordCounts.some((wordCount) => wordCount >= 3)
+    ? ''
+    : ALTERNATIVE_MARKER;
   return segments
     .flatMap((segment) => segment.split(CLAUSE_BOUNDARY))
     .map((text) => ({ ...line, text, listMarker }));
@@ -45,6 +50,7 @@ function toCandidate(line: MarkdownLine, isAfterBlankLine: boolean): VerseCandid
   return {
     text: isEnclosed ? text : maskQuotations(text),
     isListItem: line.listMarker !== '' || text !== line.text,
+    isFragment: line.listMarker === ALTERNATIVE_MARKER || text !== line.text,
     isSetOff: line.isSetOff || isEnclosed,
     isAfterBlankLine,
   };

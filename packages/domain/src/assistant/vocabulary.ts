@@ -51,15 +51,17 @@ export const DISCUSSION_TERMS = defineVocabulary(
   'canción letra* historia detalle* imagen* escena* personaje* frase* palabra* emoción',
   'canção música detalhe* imagem cena personagem palavra* chanson* histoire personnage* mot mots',
   'lied* geschichte bild* szene* figur gefühl* wort wörter satz sätze canzone dettagli* parol*',
+  'escrib* escrev* écri* schreib* ayud* ajud* aider helf*',
   'песн* истори* образ* детал* геро* 曲 歌 場面 言葉 细节 画面 故事 노래* 장면* 문장* *أغنية *قصة'
 );
 
 /** Phrases of a conversation with the writer, including polite Japanese and Korean endings. */
 export const CONVERSATION_PHRASES = defineVocabulary(
-  'tell-me-more tell-me-about tell-me-which walk-me-through want-me-to like-me-to let-me-know',
+  'tell-me give-me show-me help-me walk-me-through want-me-to like-me-to let-me-know',
   'i-hear-you i-get-it i-understand i-m-curious i-d-suggest i-d-start i-d-love i-like i-love-how',
   'i-love-that i-love-the i-notice* i-m-sorry i-can-help i-m-here-to can-t-write won-t-write',
   'don-t-write let-s we-can we-ll-find shall-we sounds-like makes-sense no-rush no-problem normal',
+  'i-can-t-do i-think-you i-wonder-if not-a-big-deal nice ok question* pregunta* pergunta* frage*',
   'good-question good-start great stuck that-s-okay that-s-fine for-example what-do-you-think',
   'ます です ください ましょう 请 請 试着 試著 *세요 *나요 *까요 *가요 *니다'
 );
@@ -69,7 +71,9 @@ export const INSTRUCTION_OPENINGS = defineOpeningVocabulary(
   'write rewrite list jot note notice read reread describe underline circle highlight mark pick',
   'choose select record hum clap tap loop swap replace delete edit revise compare identify name',
   'imagine picture think consider focus try start begin use add avoid ask listen cross-out count',
-  'brainstorm summarize summarise decide repeat review check explore recall make-a set-a',
+  'brainstorm summarize summarise decide repeat review check explore recall make set',
+  'take put grab go play say talk stand sit close open look find keep sing give step spend cut',
+  'move change switch skip remember tell',
   'escribe escreva anota anote lee leia elige escolha describe descreva piensa pense imagina',
   'imagine subraya sublinhe graba grave prueba intenta tente haz faça tacha risque',
   'écris écrivez notez lis lisez relis choisis choisissez décris décrivez pensez souligne essaie',
@@ -86,9 +90,17 @@ export const EXERCISE_ANNOUNCEMENTS = defineVocabulary(
 
 /** A narrator speaks of themselves, whereas a coach speaks of the writer. */
 export const FIRST_PERSON_WORDS = defineVocabulary(
-  'i me my mine myself we our us yo mi mis conmigo eu meu meus minha* mim comigo je j moi mon ma',
+  'i me my mine myself yo mi mis conmigo eu meu meus minha* mim comigo je j moi mon ma',
   'mes ich mich mir mein* io mio mia miei я мне меня мной мой моя моё мои мою',
-  '僕 私 俺 あたし 我 나 난 날 내 내가 내게 나를 나는 나의 우리* أنا قلبي मैं मुझे मेरा मेरी मेरे'
+  '僕 私 俺 あたし 我 나 난 날 내 내가 내게 나를 나는 나의 أنا قلبي मैं मुझे मेरा मेरी मेरे'
+);
+
+export const FIRST_PERSON_PLURAL_WORDS = defineVocabulary('we our us nous wir мы 우리*');
+
+/** Words that open a topic in a list, as in "the time of day". */
+export const TOPIC_OPENINGS = defineOpeningVocabulary(
+  'the a an one your something someone what who where when why how whether el la los las lo un',
+  'una tu o os um uma le les l une ton ta ce der die das ein eine dein* was il'
 );
 
 export const VOCATIVES = defineVocabulary(
@@ -100,5 +112,6 @@ export const VOCATIVES = defineVocabulary(
 export const LYRIC_IMAGERY = defineVocabulary(
   'heart* soul moon* star stars sky sun rain snow wind storm thunder fire flame* smoke river sea',
   'ocean tide night tonight dawn dark light tears cry kiss* dream* ghost* shadow* bones heaven',
+  'winter* summer*',
   'corazón luna noche coração lua noite cœur lune nuit herz mond nacht cuore notte сердце ночь'
 );
