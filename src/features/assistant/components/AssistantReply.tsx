@@ -5,8 +5,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, showToast, Text } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { Chip, showToast, Tag, Text } from '@/components/ui';
+import { SIZES, SPACING } from '@/constants/theme';
 import { appendToPrivateNote } from '@/features/notes';
 import { playHaptic } from '@/lib/haptics';
 import { useSession } from '@/lib/session';
@@ -58,13 +58,13 @@ export const AssistantReply = memo(function AssistantReply({
       {text.split('\n\n').map((paragraph, index) => (
         <Paragraph key={index} text={paragraph} />
       ))}
-      <Chip
-        icon={isSaved ? Check : Lock}
-        label={t(isSaved ? 'notes.saved' : 'notes.save')}
-        isDisabled={isSaved}
-        onPress={saveQuestions}
-        style={styles.saveButton}
-      />
+      <View aria-live="polite" style={styles.saveRow}>
+        {isSaved ? (
+          <Tag icon={Check} tone="success" label={t('notes.saved')} />
+        ) : (
+          <Chip icon={Lock} label={t('notes.save')} onPress={saveQuestions} />
+        )}
+      </View>
     </View>
   );
 });
@@ -72,5 +72,9 @@ export const AssistantReply = memo(function AssistantReply({
 const styles = StyleSheet.create({
   reply: { gap: SPACING.sm },
   text: { lineHeight: 24 },
-  saveButton: { alignSelf: 'flex-start' },
+  saveRow: {
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+  },
 });

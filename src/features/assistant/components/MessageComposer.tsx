@@ -14,7 +14,7 @@ import { useIsOnline } from '@/lib/session';
 
 import type { Conversation } from '../hooks/useConversation';
 
-const STARTER_KEYS = ['verse', 'hook', 'bridge', 'start'] as const;
+const STARTER_KEYS = ['hook', 'bridge', 'verse', 'start'] as const;
 
 function StarterPrompts({
   onSelect,
