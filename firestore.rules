@@ -196,6 +196,21 @@ service cloud.firestore {
           && isValidCreditDetails(request.resource.data.details);
       }
 
+      // Rules cannot iterate over a map, so the app limits each line. Only the owner reads them.
+      match /translations/{translationId} {
+        function isValidTranslation(translation) {
+          return hasExactFields(translation, ['id', 'projectId', 'language', 'selectedAt', 'lines'])
+            && isText(translation.projectId, 128)
+            && translation.language.matches('[a-z]{2,3}(-[A-Za-z0-9]{2,4})?')
+            && translation.id == translationId
+            && translationId == translation.projectId + '_' + translation.language
+            && (translation.selectedAt == null || translation.selectedAt is int)
+            && translation.lines is map && translation.lines.size() <= 600;
+        }
+
+        allow create, update: if canWriteAs(uid) && isValidTranslation(request.resource.data);
+      }
+
       match /catalogEntries/{projectId} {
         allow create, update: if canWriteAs(uid)
           && hasExactFields(request.resource.data, ['id', 'folderId'])

@@ -6,6 +6,7 @@ import { seedLyrics } from './lyrics';
 import { seedMoodBoard } from './moodboard';
 import { seedSplits } from './splits';
 import { createStudio, type Studio } from './studio';
+import { seedTranslation } from './translation';
 import { seedVersionsAndNotes } from './versions';
 
 type SeedStep = (studio: Studio) => Promise<void>;
@@ -20,6 +21,7 @@ const SEED_STEPS: SeedStep[] = [
   seedVersionsAndNotes,
   seedSplits,
   seedAssistant,
+  seedTranslation,
 ];
 
 async function seedEmulators(): Promise<void> {

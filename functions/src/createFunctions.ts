@@ -9,6 +9,7 @@ import { createMoodBoardFunctions } from './moodboard';
 import { createProfileFunctions } from './profile';
 import { createProjectFunctions } from './project';
 import { createSplitFunctions } from './splits';
+import { createTranslationFunctions } from './translation';
 import { createVersionFunctions } from './versions';
 
 export interface FunctionDependencies extends LanguageModelDependencies {
@@ -29,6 +30,7 @@ export function createFunctions({
     ...createLyricsFunctions(),
     ...createVersionFunctions(),
     ...createAssistantFunctions(languageModelDependencies),
+    ...createTranslationFunctions(languageModelDependencies),
     ...createMemberFunctions(),
     ...createSplitFunctions(),
     ...createInvitationFunctions(),

@@ -17,6 +17,7 @@ import type {
   SplitAgreement,
   SplitProposal,
 } from './splits';
+import type { Translation } from './translation';
 import type { Version, VersionSnapshot } from './versions';
 
 /** Every document repeats its id in a field, so that it stays addressable once cached. */
@@ -78,5 +79,6 @@ export const COLLECTIONS = {
   splitAgreements: defineUserCollection<SplitAgreement>('splitAgreements'),
   agreementLyrics: defineUserCollection<AgreementLyrics>('agreementLyrics'),
   assistantMessages: defineUserCollection<AssistantMessage>('assistantMessages'),
+  translations: defineUserCollection<Translation>('translations'),
   rateLimits: defineUserCollection<RateLimitUsage>('rateLimits'),
 };

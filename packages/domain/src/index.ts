@@ -17,4 +17,5 @@ export * from './project';
 export * from './rhymes';
 export * from './splits';
 export * from './syllables';
+export * from './translation';
 export * from './versions';

@@ -19,6 +19,7 @@ import project from './project.json';
 import rhymes from './rhymes.json';
 import search from './search.json';
 import settings from './settings.json';
+import sharing from './sharing.json';
 import splits from './splits.json';
 import sync from './sync.json';
 import translation from './translation.json';
@@ -47,6 +48,7 @@ export const ENGLISH_RESOURCES = {
   rhymes,
   search,
   settings,
+  sharing,
   splits,
   sync,
   translation,

@@ -41,6 +41,8 @@ export const STATUS_CODE_BY_ERROR_REASON = {
   uploadIncomplete: 'failed-precondition',
 
   assistantUnavailable: 'unavailable',
+
+  translationUnavailable: 'unavailable',
 } as const;
 
 export type ErrorReason = keyof typeof STATUS_CODE_BY_ERROR_REASON;

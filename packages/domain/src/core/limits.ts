@@ -30,6 +30,8 @@ export const LIMITS = {
   recordingSeconds: 600,
 
   translationLanguageCount: 3,
+  /** `lineCount` such lines, at three bytes a character, fit one Firestore document. */
+  translatedLineLength: 450,
 } as const;
 
 /** Requests that one user can make in any 60 minutes. */

@@ -36,3 +36,10 @@ export function getFirstName(displayName: string): string {
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
+
+const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+
+/** Whether the first letter of `text` belongs to a right-to-left script. */
+export function isRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT_START.test(text);
+}

@@ -1,6 +1,6 @@
 import { countBy, isEqual, orderBy } from 'es-toolkit';
 
-import type { LyricLine, LyricSection } from '../lyrics';
+import { numberSections, type LyricLine, type LyricSection } from '../lyrics';
 
 export interface WriterLineCounts {
   writerId: string;
@@ -11,6 +11,15 @@ export interface WriterLineCounts {
 
 export function listWrittenLines(sections: readonly LyricSection[]): LyricLine[] {
   return sections.flatMap(({ lines }) => lines).filter(({ text }) => text.trim() !== '');
+}
+
+/** Leaves out blank lines and empty sections. Sections keep the numbers that the editor shows. */
+export function listWrittenSections(
+  sections: readonly LyricSection[]
+): (LyricSection & { number: number | null })[] {
+  return numberSections(sections)
+    .map((section) => ({ ...section, lines: listWrittenLines([section]) }))
+    .filter(({ lines }) => lines.length > 0);
 }
 
 /** Lists every member and every credited former member, with the most lines first. */

@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@couplet/domain';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
@@ -6,12 +7,6 @@ import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 export const CREDIT_WIDTH = SPACING.gutter + 34;
 const LINE_PADDING = 5;
 export const LINE_HEIGHT = TYPOGRAPHY.lyric.lineHeight + 2 * LINE_PADDING;
-
-const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
-
-function isRightToLeft(text: string): boolean {
-  return RIGHT_TO_LEFT_START.test(text);
-}
 
 /** Shared by the input and the cursor overlay, which must wrap at the same characters. */
 export function getLyricTextStyle(text: string): TextStyle[] {

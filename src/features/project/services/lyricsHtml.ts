@@ -1,5 +1,5 @@
 import {
-  numberSections,
+  listWrittenSections,
   type LyricLine,
   type LyricSection,
   type Project,
@@ -46,12 +46,7 @@ export function renderLyricsHtml(
   sections: readonly LyricSection[],
   getWriterLabel: (writer: Writer) => string = ({ displayName }) => displayName
 ): Html {
-  const writtenSections = numberSections(sections)
-    .map((section) => ({
-      ...section,
-      lines: section.lines.filter(({ text }) => text.trim()),
-    }))
-    .filter(({ lines }) => lines.length > 0);
+  const writtenSections = listWrittenSections(sections);
   const writerIds = uniq(
     writtenSections.flatMap(({ lines }) => lines.flatMap(listLineWriterIds))
   );

@@ -11,6 +11,7 @@ import {
 } from '@/features/project';
 import { savePrivateNoteMutation } from '@/features/notes';
 import { creditSettingsCollection } from '@/features/splits';
+import { changeTranslationMutation } from '@/features/translation';
 import type { SessionMutation } from '@/lib/session';
 
 /** Every kind of queued write. The queue needs them at start-up to replay what it stored. */
@@ -27,4 +28,5 @@ export const MUTATION_DEFINITIONS: readonly SessionMutation[] = [
   lyricEditsMutation,
   ...MEDIA_MUTATIONS,
   changeMoodBoardMutation,
+  changeTranslationMutation,
 ];

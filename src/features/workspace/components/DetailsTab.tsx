@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui';
 import { WritersCard } from '@/features/members';
+import { ShareLyricsRow } from '@/features/sharing';
 import { ExportSplitSheetRow, SplitsCard } from '@/features/splits';
+import { ExportTranslationRow } from '@/features/translation';
 import { VersionsRow } from '@/features/versions';
 
 import { DetailsSummary } from './DetailsSummary';
@@ -18,6 +20,8 @@ export function DetailsTab({ project }: { project: Project }): ReactElement {
       <ListGroup>
         <VersionsRow projectId={project.id} />
         <ExportSplitSheetRow project={project} />
+        <ExportTranslationRow projectId={project.id} />
+        <ShareLyricsRow project={project} />
       </ListGroup>
     </PaddedScrollView>
   );

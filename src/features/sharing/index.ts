@@ -1,0 +1,4 @@
+export { ReadingScreen } from './components/ReadingScreen';
+export { ShareLyricsRow } from './components/ShareLyricsRow';
+export { usePdfSharing } from './hooks/usePdfSharing';
+export { renderWriterCreditHtml } from './services/lyricSheet';

@@ -1,0 +1,95 @@
+import type { LyricSection, Project } from '@couplet/domain';
+import { partition } from 'es-toolkit';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { usePdfSharing } from '@/features/sharing';
+import { useIsOnline } from '@/lib/session';
+
+import type { Generation } from '../hooks/useGeneration';
+import { getLanguageName } from '../services/languageLabels';
+import type { TranslationPreview } from '../services/previews';
+import { buildTranslationPdf } from '../services/translationPdf';
+
+interface TranslationFooterProps {
+  project: Project;
+  lyrics: LyricSection[];
+  previews: TranslationPreview[];
+  generation: Generation;
+}
+
+function joinLanguageNames(previews: TranslationPreview[]): string {
+  return previews.map(({ language }) => getLanguageName(language)).join(', ');
+}
+
+/** The PDF holds the complete languages, so a failed one does not hold back the others. */
+export function TranslationFooter({
+  project,
+  lyrics,
+  previews,
+  generation: { stateByLanguage, generate },
+}: TranslationFooterProps): ReactElement {
+  const { t } = useTranslation('translation');
+  const isOnline = useIsOnline();
+  const { shareDocument, isSharing } = usePdfSharing();
+  const [incomplete, complete] = partition(
+    previews,
+    (preview) => preview.pendingLineCount > 0
+  );
+  const idleLanguages = incomplete
+    .map(({ language }) => language)
+    .filter((language) => stateByLanguage[language]?.status !== 'running');
+
+  function getHint(): string {
+    if (incomplete.length === 0) {
+      const flagged = previews.filter(({ hasOutdatedEdits }) => hasOutdatedEdits);
+      return flagged.length > 0
+        ? t('footer.reviewHint', { languages: joinLanguageNames(flagged) })
+        : t('footer.editHint');
+    }
+    if (!isOnline) {
+      return t('footer.offlineHint');
+    }
+    return complete.length > 0
+      ? t('footer.partialHint', { languages: joinLanguageNames(incomplete) })
+      : t('footer.generateHint');
+  }
+
+  return (
+    <>
+      <Text variant="small" tone="secondary" align="center">
+        {getHint()}
+      </Text>
+      <View style={styles.buttons}>
+        {complete.length > 0 && (
+          <Button
+            icon={incomplete.length === 0 ? Share : undefined}
+            variant={incomplete.length === 0 ? 'primary' : 'secondary'}
+            label={t('footer.share')}
+            isLoading={isSharing}
+            style={styles.button}
+            onPress={() => shareDocument(buildTranslationPdf(project, lyrics, complete))}
+          />
+        )}
+        {incomplete.length > 0 && (
+          <Button
+            label={t('footer.generate')}
+            isLoading={idleLanguages.length === 0}
+            isDisabled={!isOnline}
+            style={styles.button}
+            onPress={() => idleLanguages.forEach((language) => generate(language))}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

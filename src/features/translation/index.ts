@@ -1,0 +1,3 @@
+export { ExportTranslationRow } from './components/ExportTranslationRow';
+export { TranslationScreen } from './components/TranslationScreen';
+export { changeTranslationMutation } from './services/translationDocuments';

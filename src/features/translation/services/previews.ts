@@ -1,0 +1,31 @@
+import {
+  buildTranslatedSections,
+  listPendingLineIds,
+  type LanguageTag,
+  type SourceSection,
+  type TranslatedSection,
+  type Translation,
+} from '@couplet/domain';
+
+/** One language beside the present lyrics. */
+export interface TranslationPreview {
+  language: LanguageTag;
+  sections: TranslatedSection[];
+  pendingLineCount: number;
+  hasOutdatedEdits: boolean;
+}
+
+export function buildPreview(
+  sourceSections: readonly SourceSection[],
+  { language, lines }: Translation
+): TranslationPreview {
+  const sections = buildTranslatedSections(sourceSections, lines);
+  return {
+    language,
+    sections,
+    pendingLineCount: listPendingLineIds(sections).length,
+    hasOutdatedEdits: sections.some((section) =>
+      section.lines.some(({ status }) => status === 'editOutdated')
+    ),
+  };
+}
