@@ -6,6 +6,9 @@ import { getFrequency, isKnownWord, isSuggestedWord } from './vocabulary';
 
 const WORD = /^[a-z]+(?:'[a-z]+)?$/;
 
+/** A rhyme on a secondary stress is weaker: "foam" answers "home" better than "syndrome". */
+const SECONDARY_STRESS_WEIGHT = 0.05;
+
 /** The dictionary lists another reading first, such as "wind" as in "wind a clock". */
 const PRONUNCIATION_OVERRIDES = {
   live: 'L IH1 V',
@@ -56,7 +59,12 @@ function getRhymeSounds(
   };
 }
 
-/** In descending order of frequency. */
+function getRank(word: string, pronunciation: string): number {
+  const hasWeakRhyme = /2[^12]*$/.test(pronunciation);
+  return getFrequency(word) * (hasWeakRhyme ? SECONDARY_STRESS_WEIGHT : 1);
+}
+
+/** Common words first. */
 export function listRhymeEntries(): RhymeEntry[] {
   const entries = Object.entries({ ...pronunciationByWord, ...PRONUNCIATION_OVERRIDES })
     .filter(([word]) => WORD.test(word) && isKnownWord(word))
@@ -64,7 +72,8 @@ export function listRhymeEntries(): RhymeEntry[] {
       word,
       ...getRhymeSounds(pronunciation),
       isSuggested: isSuggestedWord(word),
+      rank: getRank(word, pronunciation),
     }))
     .filter((entry) => entry.vowels !== '');
-  return orderBy(entries, [(entry) => getFrequency(entry.word)], ['desc']);
+  return orderBy(entries, ['rank'], ['desc']);
 }

@@ -29,7 +29,7 @@ function parseEntry(vowels: string, text: string): RhymeEntry {
   return { word, vowels, consonants, isSuggested: flag !== HIDDEN_FLAG };
 }
 
-/** `entries` has one entry for each word, in descending order of frequency. */
+/** `entries` has one entry for each word, in the order in which to suggest them. */
 export function formatRhymeDictionary(entries: readonly RhymeEntry[]): string {
   return Object.entries(groupBy(entries, (entry) => entry.vowels))
     .map(([vowels, group]) => `${vowels}: ${group.map(formatEntry).join(' ')}\n`)

@@ -1,7 +1,7 @@
 /** Common words that the rules miscount. A plural in -s follows its singular. */
 const WORDS_BY_COUNT = {
   1: `ache aisle drawer hmm isle mm pier priest shh`,
-  2: `antique argue backyard baseball bizarre bracelet brilliant carriage chaos chocolate choir
+  2: `antique argue backyard baseball bizarre bracelet brilliant buoy carriage chaos chocolate choir
       cocoa colonel conquer create crooked diamond dungeon eclipse evening farewell fluid forest
       frequent frontier gambler genius gimme goodbye headache heartache impulse interest junior
       junkyard lawyer lemme likewise marriage maybe naive naked nineteen ninety ok persuade pigeon
