@@ -41,9 +41,11 @@ export function ShareField({
     <View style={styles.field}>
       <View style={styles.row}>
         <WriterAvatar writer={writer} size="md" />
-        <Text variant="label" numberOfLines={2} style={styles.name}>
-          {getWriterName(writer, uid)}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="label" align="left" numberOfLines={2}>
+            {getWriterName(writer, uid)}
+          </Text>
+        </View>
         <TextField
           label={t('editor.shareLabel', { name: writer.displayName })}
           isLabelHidden

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -15,6 +15,9 @@ import { useSession } from '@/lib/session';
 
 import { getWriterName, type WriterShare } from '../services/splitLabels';
 import { StatusLabel } from './StatusLabel';
+
+/** Below this width, a smaller avatar and figure leave room for the approval time. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface ShareRowProps extends WriterShare {
   approval: SplitApproval | undefined;
@@ -57,17 +60,19 @@ export function ShareRow({
 }: ShareRowProps): ReactElement {
   const { t } = useTranslation('splits');
   const { uid } = useSession();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   return (
     <View accessible testID={`share-${writer.id}`} style={styles.row}>
-      <WriterAvatar writer={writer} size="lg" />
+      <WriterAvatar writer={writer} size={isCompact ? 'md' : 'lg'} />
       <View style={styles.writer}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" align="left" numberOfLines={2}>
           {getWriterName(writer, uid)}
         </Text>
         <DecisionLabel approval={approval} isOpen={isOpen} />
       </View>
       <View style={styles.figures}>
-        <Text variant="heading" isTabular>
+        <Text variant={isCompact ? 'subheading' : 'heading'} isTabular>
           {formatShare(basisPoints)}
           <Text variant="control" tone="secondary">
             {t('percentSign')}

@@ -89,6 +89,9 @@ export function SplitEditorSheet({
       }
       footer={<EditorFooter project={project} editor={editor} />}
     >
+      <Text variant="small" tone="secondary">
+        {t('editor.notice')}
+      </Text>
       <ShareBar shares={shares} />
       {shares.map(({ writer }) => (
         <ShareField
@@ -108,9 +111,6 @@ export function SplitEditorSheet({
         onChangeText={handleChange('note')}
         style={styles.note}
       />
-      <Text variant="small" tone="tertiary">
-        {t('editor.notice')}
-      </Text>
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ export const WRITER_TABLE_CSS = `
   .share-bar { display: flex; gap: 2pt; margin-top: 16pt; }
   .share-bar div { min-width: 2pt; border-top: 7pt solid; border-radius: 4pt; }
   .writers { margin-top: 10pt; font-size: 9pt; table-layout: fixed; }
-  .writers th, .writers td { padding: 6pt 10pt 6pt 0; }
+  .writers th, .writers td { padding: 5pt 8pt 5pt 0; }
   .writers thead th, .writers td { border-bottom: 0.5pt solid ${PDF_COLORS.rule}; }
   .writers p { text-align: left; }
   .writers .name { font-size: 10.5pt; font-weight: 700; }
@@ -71,10 +71,10 @@ export function renderWriterTable(writers: readonly AgreementWriter[]): Html {
     <table class="writers">
       <thead>
         <tr class="overline">
-          <th style="width: 24%">${t('pdf.columns.writer')}</th>
-          <th style="width: 17%">${t('pdf.columns.role')}</th>
+          <th style="width: 23%">${t('pdf.columns.writer')}</th>
+          <th style="width: 22%">${t('pdf.columns.role')}</th>
           <th>${t('pdf.columns.credit')}</th>
-          <th style="width: 18%">${t('pdf.columns.approved')}</th>
+          <th style="width: 15%">${t('pdf.columns.approved')}</th>
           <th style="width: 12%" class="numeric">${t('pdf.columns.share')}</th>
         </tr>
       </thead>
