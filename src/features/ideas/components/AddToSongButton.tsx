@@ -27,6 +27,8 @@ import {
 interface DestinationSheetProps<IdeaKind extends Idea> extends SheetControlProps {
   idea: IdeaKind;
   project: Project;
+  title: string;
+  subtitle: string;
 }
 
 function showIdeaAdded(idea: Idea, { id, title }: Project): void {
@@ -58,8 +60,6 @@ function AudioDestinationSheet({
   return (
     <ActionSheet
       {...sheetProps}
-      title={project.title}
-      subtitle={t('addToSong.audience')}
       actions={[
         {
           label: t('addToSong.board'),
@@ -99,8 +99,6 @@ function LyricDestinationSheet({
   return (
     <ActionSheet
       {...sheetProps}
-      title={project.title}
-      subtitle={t('addToSong.audience')}
       actions={[
         {
           label: t('addToSong.lyrics'),
@@ -125,7 +123,12 @@ export function AddToSongButton({
   const [sheetName, setSheetName] = useState<'project' | 'destination' | null>(null);
   const [project, setProject] = useState<Project | null>(null);
   const closeSheet = (): void => setSheetName(null);
-  const destinationProps = { isOpen: sheetName === 'destination', onClose: closeSheet };
+  const destinationProps = {
+    title: project?.title ?? '',
+    subtitle: t('addToSong.audience'),
+    isOpen: sheetName === 'destination',
+    onClose: closeSheet,
+  };
 
   function selectProject(selectedProject: Project): void {
     setProject(selectedProject);
