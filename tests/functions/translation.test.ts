@@ -1,0 +1,116 @@
+import {
+  COLLECTIONS,
+  HOURLY_RATE_LIMITS,
+  LIMITS,
+  translateLyricsCallable,
+} from '@couplet/domain';
+import { chunk, range } from 'es-toolkit';
+
+import { createCallAs } from '../../dev/backend/callAs';
+import { createDevFunctions } from '../../dev/functions/createDevFunctions';
+import {
+  LanguageModelError,
+  type LanguageModel,
+} from '../../functions/src/languageModel';
+import {
+  callAs,
+  createLyrics,
+  createSharedProject,
+  expectRefusal,
+  listStoredDocuments,
+  setStoredDocument,
+} from '../support/functions';
+import { createScriptedLanguageModel } from '../support/languageModel';
+
+async function createSong(texts = ['Kettle on']) {
+  const shared = await createSharedProject();
+  const projectId = shared.project.id;
+  const fixtures = chunk(texts, 6).map((lines) => ({ kind: 'verse' as const, lines }));
+  const { lines } = await createLyrics(projectId, shared.owner, fixtures);
+  const request = {
+    projectId,
+    language: 'es' as const,
+    lineIds: lines.map(({ id }) => id),
+  };
+  return { ...shared, lines, request };
+}
+
+function createCallWith(languageModel: LanguageModel) {
+  return createCallAs(createDevFunctions({ languageModel }));
+}
+
+test('translates a 600-line song for a co-writer', async () => {
+  const texts = range(LIMITS.lineCount).map((index) => `Kettle number ${index}`);
+  const { cowriter, lines, request } = await createSong(texts);
+
+  const response = await callAs(cowriter, translateLyricsCallable, request);
+
+  expect(lines.map(({ id }) => response[id].text)).toEqual(
+    texts.map((text) => `[es sample] ${text}`)
+  );
+});
+
+test('leaves the lyrics unchanged', async () => {
+  const { owner, project, lines, request } = await createSong();
+
+  await callAs(owner, translateLyricsCallable, request);
+
+  expect(await listStoredDocuments(COLLECTIONS.lines(project.id))).toEqual(lines);
+});
+
+test('refuses a non-member', async () => {
+  const { stranger, request } = await createSong();
+
+  await expectRefusal(callAs(stranger, translateLyricsCallable, request), 'notMember');
+});
+
+test('refuses a language that is not on offer', async () => {
+  const { owner, request } = await createSong();
+  const invalidRequest = { ...request, language: 'pirate talk' };
+
+  // @ts-expect-error The language is outside the contract.
+  const response = callAs(owner, translateLyricsCallable, invalidRequest);
+
+  await expectRefusal(response, 'invalidRequest');
+});
+
+test('sends no private note to the model', async () => {
+  const { owner, project, request } = await createSong();
+  await setStoredDocument(COLLECTIONS.privateNotes(owner.id), {
+    id: project.id,
+    projectTitle: project.title,
+    body: 'This one is about my landlord',
+    rev: 1,
+    updatedAt: 1,
+  });
+  const model = createScriptedLanguageModel('{"lines":{"1":"Tetera al fuego"}}');
+
+  await createCallWith(model)(owner, translateLyricsCallable, request);
+
+  expect(JSON.stringify(model.requests)).toContain('Kettle on');
+  expect(JSON.stringify(model.requests)).not.toContain('landlord');
+});
+
+test('reports a model outage, which costs no quota', async () => {
+  const { owner, request } = await createSong();
+  const model = createScriptedLanguageModel(
+    new LanguageModelError('timeout', 'no response')
+  );
+
+  const response = createCallWith(model)(owner, translateLyricsCallable, request);
+
+  await expectRefusal(response, 'translationUnavailable');
+  expect(await listStoredDocuments(COLLECTIONS.rateLimits(owner.id))).toEqual([
+    { id: 'translation', requestTimes: [] },
+  ]);
+});
+
+test('refuses a request past the hourly limit', async () => {
+  const { owner, request } = await createSong();
+  await setStoredDocument(COLLECTIONS.rateLimits(owner.id), {
+    id: 'translation',
+    requestTimes: range(HOURLY_RATE_LIMITS.translation).map(() => Date.now()),
+  });
+
+  await expectRefusal(callAs(owner, translateLyricsCallable, request), 'rateLimited');
+});
