@@ -54,6 +54,13 @@ export function TranslationFooter({
     if (!isOnline) {
       return t('footer.offlineHint');
     }
+    // The progress rows, which give the cause, can be scrolled out of view.
+    const failed = incomplete.filter(
+      ({ language }) => stateByLanguage[language]?.status === 'failed'
+    );
+    if (failed.length > 0) {
+      return t('footer.failedHint', { languages: joinLanguageNames(failed) });
+    }
     return complete.length > 0
       ? t('footer.partialHint', { languages: joinLanguageNames(incomplete) })
       : t('footer.generateHint');
