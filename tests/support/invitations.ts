@@ -1,4 +1,5 @@
 import {
+  COLLECTIONS,
   inviteByHandleCallable,
   type Invitation,
   type Profile,
@@ -6,12 +7,29 @@ import {
 } from '@couplet/domain';
 import { range } from 'es-toolkit';
 
-import { callAs, createProject, createUser, type TestUser } from './backend';
+import {
+  callAs,
+  createProject,
+  createUser,
+  setStoredDocument,
+  type TestUser,
+} from './backend';
 
 export function inviteUser(project: Project, recipient: Profile): Promise<Invitation> {
   return callAs({ id: project.ownerId }, inviteByHandleCallable, {
     projectId: project.id,
     handle: recipient.handle,
+  });
+}
+
+export async function blockUser(
+  blocker: Profile,
+  { id, displayName }: Profile
+): Promise<void> {
+  await setStoredDocument(COLLECTIONS.blockedProfiles(blocker.id), {
+    id,
+    displayName,
+    createdAt: Date.now(),
   });
 }
 

@@ -20,10 +20,18 @@ import {
 } from '../core';
 import { readProjectInvitations } from '../members';
 
-/**
- * It does not consult the recipient's block list: any difference in the result would
- * reveal the block to the sender. The recipient's inbox leaves the invitation out instead.
- */
+/** A recipient who blocked the sender reads as missing, so that no error names the block. */
+async function readRecipient(
+  recipientId: string,
+  senderId: string
+): Promise<Profile | undefined> {
+  const [recipient, block] = await Promise.all([
+    readDocument(getDocumentRef(COLLECTIONS.profiles, recipientId)),
+    readDocument(getDocumentRef(COLLECTIONS.blockedProfiles(recipientId), senderId)),
+  ]);
+  return block ? undefined : recipient;
+}
+
 async function createInvitation(
   projectId: string,
   sender: Profile,
@@ -67,7 +75,7 @@ export async function inviteProfile(
   caller: Profile
 ): Promise<Invitation> {
   await readOwnedProject(projectId, caller.id);
-  const recipient = await readDocument(getDocumentRef(COLLECTIONS.profiles, toId));
+  const recipient = await readRecipient(toId, caller.id);
   if (!recipient?.searchable) {
     throw createCallableError('profileNotFound', `toId ${toId} is no searchable profile`);
   }
@@ -82,8 +90,7 @@ export async function inviteByHandle(
   await consumeRateLimit(caller.id, 'handleLookup');
   const reservation = await readDocument(getDocumentRef(COLLECTIONS.handles, handle));
   const recipient =
-    reservation &&
-    (await readDocument(getDocumentRef(COLLECTIONS.profiles, reservation.profileId)));
+    reservation && (await readRecipient(reservation.profileId, caller.id));
   if (!recipient) {
     throw createCallableError('handleNotFound', `handle ${handle} has no profile`);
   }
