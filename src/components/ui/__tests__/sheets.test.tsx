@@ -37,6 +37,15 @@ describe('Sheet', () => {
     expect(screen.queryByText('Takes')).toBeNull();
   });
 
+  test("consumes Android's Back while it is not dismissible", async () => {
+    renderClosedSheet((controlProps) => (
+      <Sheet {...controlProps} title="Takes" isDismissible={false} />
+    ));
+    await openSheet();
+
+    expect(screen.UNSAFE_getByType(TrueSheet).props.onBackPress()).toBe(true);
+  });
+
   test('keeps its last open content during the dismissal', async () => {
     renderSheet();
     await openSheet();

@@ -116,6 +116,8 @@ export function PresentedSheet({
       footerOptions={{ keyboardOffset: -insets.bottom }}
       scrollableOptions={{ keyboardScrollOffset: footerOverlap + SPACING.lg }}
       style={isTall ? styles.tallBody : { maxHeight: maxBodyHeight }}
+      // Otherwise Android's Back closes the screen under a sheet that is not dismissible.
+      onBackPress={() => true}
       onDidPresent={() => {
         setIsPresented(true);
         onPresented?.();
