@@ -21,8 +21,14 @@ import type { Loadable } from './loadable';
 function useCachedData<Data>(queryHash: string): Data | undefined {
   const queryCache = useSession().queryClient.getQueryCache();
   const subscribe = useCallback(
-    (onChange: () => void) => queryCache.subscribe(onChange),
-    [queryCache]
+    (onChange: () => void) =>
+      queryCache.subscribe(({ query }) => {
+        // `useQuery` adds its own query while rendering, when no other component may update.
+        if (query.queryHash === queryHash) {
+          onChange();
+        }
+      }),
+    [queryCache, queryHash]
   );
   return useSyncExternalStore(
     subscribe,
