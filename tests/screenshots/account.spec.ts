@@ -25,6 +25,13 @@ test('sign in', async ({ openApp }) => {
   await captureScene(page, 'account-sign-in-error-offline');
 });
 
+test('delete an account without a profile', async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeVisible();
+  await captureScene(page, 'account-delete-without-profile');
+});
+
 test('create account and reset password', async ({ openApp }) => {
   const page = await openApp(null, '/profile');
   await page.getByRole('button', { name: 'Create an account' }).click();

@@ -1,3 +1,4 @@
+export { DeleteAccountButton } from './components/DeleteAccountButton';
 export { DeleteAccountScreen } from './components/DeleteAccountScreen';
 export { DeletionProgressScreen } from './components/DeletionProgressScreen';
 export { ProfileScreen } from './components/ProfileScreen';

@@ -30,9 +30,11 @@ interface ProfileFormProps {
   form: ProfileFormState;
   /** Scrolls above the fields. */
   header?: ReactNode;
+  /** Scrolls below the fields. */
+  children?: ReactNode;
 }
 
-export function ProfileForm({ form, header }: ProfileFormProps): ReactElement {
+export function ProfileForm({ form, header, children }: ProfileFormProps): ReactElement {
   const { t } = useTranslation(['profile', 'music', 'common']);
   const isOnline = useIsOnline();
   const { formik } = form;
@@ -149,6 +151,7 @@ export function ProfileForm({ form, header }: ProfileFormProps): ReactElement {
           onValueChange={(searchable) => formik.setFieldValue('searchable', searchable)}
         />
       </ListGroup>
+      {children}
     </FormScrollView>
   );
 }

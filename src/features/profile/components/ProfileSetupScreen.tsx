@@ -12,11 +12,13 @@ import { ProfileForm } from './ProfileForm';
 interface ProfileSetupScreenProps {
   suggestedName: string;
   headerAction: ReactNode;
+  footerAction: ReactNode;
 }
 
 export function ProfileSetupScreen({
   suggestedName,
   headerAction,
+  footerAction,
 }: ProfileSetupScreenProps): ReactElement {
   const { t } = useTranslation('profile');
   const form = useProfileForm({
@@ -47,7 +49,9 @@ export function ProfileSetupScreen({
 
   return (
     <Screen>
-      <ProfileForm form={form} header={header} />
+      <ProfileForm form={form} header={header}>
+        {footerAction}
+      </ProfileForm>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import {
   ProfileSetupScreen,
 } from '@/features/profile';
 import {
+  DeleteAccountButton,
   DeletionProgressScreen,
   SignOutButton,
   useIsDeletionRequested,
@@ -20,7 +21,11 @@ import { useSession } from '@/lib/session';
 function ProfileSetup(): ReactElement {
   const suggestedName = useSignedInUser()?.displayName ?? '';
   return (
-    <ProfileSetupScreen suggestedName={suggestedName} headerAction={<SignOutButton />} />
+    <ProfileSetupScreen
+      suggestedName={suggestedName}
+      headerAction={<SignOutButton />}
+      footerAction={<DeleteAccountButton />}
+    />
   );
 }
 
