@@ -1,9 +1,15 @@
-import { COLLECTIONS } from '@couplet/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { COLLECTIONS, getInvitationId } from '@couplet/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { inviteUser } from '../support/invitations';
-import { createSharedProject, getStoredDocument, renderApp } from '../support/screens';
+import { blockUser, inviteUser } from '../support/invitations';
+import {
+  createSharedProject,
+  createUniqueId,
+  createUser,
+  getStoredDocument,
+  renderApp,
+} from '../support/screens';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -58,4 +64,39 @@ test('a declined invitation leaves the inbox', async () => {
   await pressButton('Decline');
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+test('a search opened from a song invites its result into that song', async () => {
+  const { project, owner } = await createSharedProject();
+  const writer = await createUser({ displayName: createUniqueId(), searchable: true });
+  await renderApp({ user: owner, path: `/project/${project.id}/find` });
+
+  fireEvent.changeText(
+    await screen.findByLabelText('Search by name'),
+    writer.displayName
+  );
+  await pressButton(`Invite ${writer.displayName}`);
+
+  expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  expect(
+    await getStoredDocument(
+      COLLECTIONS.invitations,
+      getInvitationId(project.id, writer.id)
+    )
+  ).toMatchObject({ status: 'pending' });
+});
+
+test('Unblock deletes the block', async () => {
+  const [user, blockedUser] = await Promise.all([createUser(), createUser()]);
+  await blockUser(user, blockedUser);
+  await renderApp({ user, path: '/blocked' });
+
+  await pressButton(`Unblock ${blockedUser.displayName}`);
+
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(
+      await getStoredDocument(COLLECTIONS.blockedProfiles(user.id), blockedUser.id)
+    ).toBeUndefined()
+  );
 });
