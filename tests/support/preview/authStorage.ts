@@ -7,7 +7,10 @@ import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../../dev/emulatorProject';
 import { createUniqueId, type TestAccount } from '../backend';
 import { getTestPorts } from '../emulatorPorts';
 
-async function signInFromNode({ email, password }: TestAccount): Promise<FirebaseApp> {
+export async function signInFromNode({
+  email,
+  password,
+}: TestAccount): Promise<FirebaseApp> {
   const app = initializeApp(FIREBASE_OPTIONS, createUniqueId());
   const auth = getAuth(app);
   connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${getTestPorts().auth}`, {

@@ -23,13 +23,21 @@ export async function connectToBackend(page: Page): Promise<void> {
   }, OFFLINE_STORAGE_KEY);
 }
 
-/** With `false`, the phone still reports a network but no emulator answers. */
-export function setBackendReachable(page: Page, isReachable: boolean): void {
+function getProxy(page: Page): BackendProxy {
   const proxy = proxyByPage.get(page);
   if (!proxy) {
     throw new Error('page was not opened by openApp');
   }
-  proxy.setReachable(isReachable);
+  return proxy;
+}
+
+/** With `false`, the phone still reports a network but no emulator answers. */
+export function setBackendReachable(page: Page, isReachable: boolean): void {
+  getProxy(page).setReachable(isReachable);
+}
+
+export function setBackendRoundTrip(page: Page, roundTripMs: number): void {
+  getProxy(page).setRoundTrip(roundTripMs);
 }
 
 /** Like airplane mode. The preview's own files still load, as an installed app's do. */

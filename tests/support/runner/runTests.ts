@@ -42,6 +42,12 @@ const SUITES: Record<string, Suite> = {
   screens: defineJestSuite(['ios', 'android'], ['database', 'functions']),
   e2e: definePlaywrightSuite(['e2e']),
   screenshots: definePlaywrightSuite(['390x844', '320x568']),
+  bench: {
+    command: 'playwright',
+    args: ['test', '--config=benchmarks'],
+    projectArgs: [],
+    services: ['database', 'functions', 'preview'],
+  },
 };
 
 function getSuite(name: string): Suite {

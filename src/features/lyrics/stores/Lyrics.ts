@@ -33,7 +33,7 @@ const DOCUMENTS_KEY_PREFIX = 'lyrics/documents/';
 const OUTBOX_KEY_PREFIX = 'lyrics/outbox/';
 
 /** Keystrokes within this time share one request. Presence shows them to co-writers meanwhile. */
-const SEND_DELAY_MS = 700;
+export const SEND_DELAY_MS = 700;
 
 /** What the mutation queue holds for a song with pending edits. The edits are in the outbox. */
 export interface PendingLyrics {
