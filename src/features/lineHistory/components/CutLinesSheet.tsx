@@ -31,10 +31,12 @@ function CutLineList(props: HistoryProps): ReactElement {
   }
 
   function renderLine({ id, authorId, text, deletedAt, updatedAt }: Line): ReactElement {
+    const author = getWriter(project, authorId);
     return (
       <View style={styles.item}>
         <WordingCard
-          writer={getWriter(project, authorId)}
+          writer={author}
+          title={t('author', { name: author.displayName })}
           caption={t('cutAt', { time: formatRelativeTime(deletedAt ?? updatedAt) })}
           text={text}
         >

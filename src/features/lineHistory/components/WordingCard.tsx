@@ -8,6 +8,8 @@ import { WriterAvatar, type Writer } from '@/features/project';
 
 interface WordingCardProps {
   writer: Writer;
+  /** Replaces the writer's name. */
+  title?: string;
   caption: string;
   text: string;
   /** The words that differ from it are marked in the writer's colour. */
@@ -17,7 +19,14 @@ interface WordingCardProps {
 }
 
 export function WordingCard(props: WordingCardProps): ReactElement {
-  const { writer, caption, text, baseText = text, children } = props;
+  const {
+    writer,
+    title = writer.displayName,
+    caption,
+    text,
+    baseText = text,
+    children,
+  } = props;
   const { t } = useTranslation('lineHistory');
   return (
     <Card style={styles.card}>
@@ -25,7 +34,7 @@ export function WordingCard(props: WordingCardProps): ReactElement {
         <WriterAvatar writer={writer} size="sm" />
         <View style={styles.credit}>
           <Text variant="small" weight="semibold" numberOfLines={1}>
-            {writer.displayName}
+            {title}
           </Text>
           <Text variant="small" tone="secondary">
             {caption}

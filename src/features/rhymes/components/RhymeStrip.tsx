@@ -1,11 +1,11 @@
 import type { Cursor } from '@couplet/domain';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
-import type { Lyrics } from '@/features/lyrics';
+import { getLine, type Lyrics } from '@/features/lyrics';
 
 import { useRhymeDictionary } from '../hooks/useRhymeDictionary';
 import { RhymeSuggestions } from './RhymeSuggestions';
@@ -23,6 +23,12 @@ interface RhymeStripProps {
 export function RhymeStrip({ lyrics, cursor, onInsert }: RhymeStripProps): ReactElement {
   const { t } = useTranslation(['rhymes', 'common']);
   const dictionary = useRhymeDictionary();
+  const lineId = cursor?.lineId ?? '';
+  // It is read here because the writer may start typing before the dictionary has loaded.
+  const initialText = useMemo(
+    () => getLine(lyrics, lineId)?.text ?? '',
+    [lineId, lyrics]
+  );
 
   function renderContent(): ReactElement {
     if (dictionary.status === 'error') {
@@ -46,6 +52,7 @@ export function RhymeStrip({ lyrics, cursor, onInsert }: RhymeStripProps): React
         dictionary={dictionary.data}
         lyrics={lyrics}
         cursor={cursor}
+        initialText={initialText}
         onInsert={onInsert}
       />
     );

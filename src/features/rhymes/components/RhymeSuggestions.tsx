@@ -1,4 +1,3 @@
-import type { Cursor } from '@couplet/domain';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,28 +5,20 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, Text, Touchable } from '@/components/ui';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
-import type { Lyrics } from '@/features/lyrics';
 
-import { useRhymeTarget } from '../hooks/useRhymeTarget';
+import { useRhymeTarget, type RhymeContext } from '../hooks/useRhymeTarget';
 import { useSettledWord } from '../hooks/useSettledWord';
 import { RhymeChips } from './RhymeChips';
 import { StripCaption } from './StripCaption';
 
-interface RhymeSuggestionsProps {
-  dictionary: string;
-  lyrics: Lyrics;
-  cursor: Cursor;
+interface RhymeSuggestionsProps extends RhymeContext {
   onInsert: (word: string) => void;
 }
 
 export function RhymeSuggestions(props: RhymeSuggestionsProps): ReactElement {
-  const { dictionary, lyrics, cursor, onInsert } = props;
+  const { dictionary, onInsert } = props;
   const { t } = useTranslation('rhymes');
-  const {
-    word: targetWord,
-    choices,
-    selectWord,
-  } = useRhymeTarget(dictionary, lyrics, cursor);
+  const { word: targetWord, choices, selectWord } = useRhymeTarget(props);
   const word = useSettledWord(targetWord);
   const [isChoosing, setIsChoosing] = useState(false);
 

@@ -11,6 +11,14 @@ import { getLine, useLine, useLyricOutline, type Lyrics } from '@/features/lyric
 
 const EARLIER_LINE_COUNT = 4;
 
+export interface RhymeContext {
+  dictionary: string;
+  lyrics: Lyrics;
+  cursor: Cursor;
+  /** The text of the line when the caret entered it. */
+  initialText: string;
+}
+
 interface RhymeTarget {
   /** The word to rhyme with. `undefined` when there is none at or above the caret. */
   word: string | undefined;
@@ -24,14 +32,14 @@ interface RhymeTarget {
  * The caret's word when the writer has put the caret on it. While they type at the end of the
  * line, it is the end of an earlier line, so the suggestions hold still. Remount it for each line.
  */
-export function useRhymeTarget(
-  dictionary: string,
-  lyrics: Lyrics,
-  { lineId, offset }: Cursor
-): RhymeTarget {
+export function useRhymeTarget({
+  dictionary,
+  lyrics,
+  cursor: { lineId, offset },
+  initialText,
+}: RhymeContext): RhymeTarget {
   const outline = useLyricOutline(lyrics);
   const text = useLine(lyrics, lineId)?.text ?? '';
-  const [initialText] = useState(text);
   const [selectedWord, selectWord] = useState<string>();
 
   const { endWords, unansweredWord } = useMemo(() => {
