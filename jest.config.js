@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { mapValues, omit } = require('es-toolkit');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
@@ -78,7 +80,7 @@ const EMULATOR_SET_UP = [`${SUPPORT_DIRECTORY}/closeAdminApp.ts`];
 const SCREEN_TESTS = ['<rootDir>/tests/screens/**/*.test.tsx'];
 
 module.exports = {
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   projects: [
     defineNodeProject('unit', ['<rootDir>/{dev,functions,packages}/**/*.test.ts']),

@@ -71,18 +71,20 @@ async function startServices(
   const stack = await findRunningStack();
   const runDirectory = await createRunDirectory(context);
   const functionsMode = services.includes('functions') ? 'build' : 'none';
-  const ports =
-    stack?.ports ?? (await startTestBackend(context, runDirectory, functionsMode));
+  const [ports, previewUrl] = await Promise.all([
+    stack?.ports ?? startTestBackend(context, runDirectory, functionsMode),
+    chromiumPath && (stack?.previewUrl ?? startStaticPreview(context, runDirectory)),
+  ]);
   await loadFirestoreRules(ports);
 
   const environment = getEmulatorEnvironment(ports);
-  if (!chromiumPath) {
+  if (!chromiumPath || !previewUrl) {
     return environment;
   }
   return {
     ...environment,
     CHROMIUM_PATH: chromiumPath,
-    PREVIEW_URL: stack?.previewUrl ?? (await startStaticPreview(context, runDirectory)),
+    PREVIEW_URL: previewUrl,
     PREVIEW_SERVER: stack?.previewUrl ? 'metro' : 'static',
   };
 }

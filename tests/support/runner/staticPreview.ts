@@ -19,13 +19,7 @@ export async function startStaticPreview(
   await runProcess(context, {
     command: 'expo',
     workingDirectory: path.join(ROOT_DIRECTORY, 'dev'),
-    args: [
-      'export',
-      '--platform=web',
-      '--no-minify',
-      '--max-workers=2',
-      `--output-dir=${outputDirectory}`,
-    ],
+    args: ['export', '--platform=web', '--no-minify', `--output-dir=${outputDirectory}`],
   });
 
   const port = await findFreePort();
