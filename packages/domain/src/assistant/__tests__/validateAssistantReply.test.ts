@@ -3,13 +3,14 @@ import {
   validateAssistantReply,
 } from '../validateAssistantReply';
 import formattingVariants from './fixtures/formattingVariants.json';
+import heldOutReplies from './fixtures/heldOutReplies.json';
 import replies from './fixtures/replies.json';
 
 function buildQuotingReply(wordCount: number): string {
   return `Why does “${Array(wordCount).fill('rain').join(' ')}” matter?`;
 }
 
-test.each([...replies, ...formattingVariants])(
+test.each([...replies, ...formattingVariants, ...heldOutReplies])(
   'agrees with the model-labelled case $id',
   ({ reply, expected }) => {
     expect(validateAssistantReply(reply).isValid).toBe(expected === 'accept');
