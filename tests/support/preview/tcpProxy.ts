@@ -6,6 +6,9 @@ import { setTimeout } from 'node:timers/promises';
 import { LOOPBACK_HOST } from '../../../dev/emulatorProject';
 import { findFreePort } from '../runner/ports';
 
+/** Each direction ends by itself, so that delayed data still arrives after its sender closed. */
+const SOCKET_OPTIONS = { noDelay: true, allowHalfOpen: true };
+
 /** Forwards TCP connections to one loopback port. */
 export interface TcpProxy {
   port: number;
@@ -38,21 +41,28 @@ export async function startTcpProxy(targetPort: number): Promise<TcpProxy> {
   let isReachable = true;
   let delayMs = 0;
 
-  const server = createServer({ noDelay: true }, (socket) => {
+  const forwardData = (source: Socket, destination: Socket): void => {
+    pipeline(
+      source,
+      createDelayStream(() => delayMs),
+      destination,
+      (error) => {
+        // A failure of either side closes both, which is how the client learns of it.
+        if (error) [source, destination].forEach((socket) => socket.destroy());
+      }
+    );
+  };
+
+  const server = createServer(SOCKET_OPTIONS, (socket) => {
     if (!isReachable) {
       socket.destroy();
       return;
     }
     sockets.add(socket);
-    // A failure of either side closes both, which is how the client learns of it.
-    pipeline(
-      socket,
-      createDelayStream(() => delayMs),
-      connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true }),
-      createDelayStream(() => delayMs),
-      socket,
-      () => sockets.delete(socket)
-    );
+    socket.on('close', () => sockets.delete(socket));
+    const target = connect({ host: LOOPBACK_HOST, port: targetPort, ...SOCKET_OPTIONS });
+    forwardData(socket, target);
+    forwardData(target, socket);
   });
   const port = await findFreePort();
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
