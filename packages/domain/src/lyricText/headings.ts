@@ -5,16 +5,18 @@ import { SECTION_KINDS, type SectionKind } from '../lyrics/types';
 
 /** Case-folded section names without spaces or hyphens, in the languages of most pasted songs. */
 const NAMES_BY_KIND: Record<SectionKind, string> = {
-  intro: 'intro introduction introduccion introducao',
-  verse: 'verse verso vers couplet strophe strofa estrofa estrofe rapverse',
+  intro: 'intro introduction introduccion introducao вступление イントロ 前奏',
+  verse:
+    'verse verso vers couplet strophe strofa estrofa estrofe rapverse куплет aメロ 主歌 벌스',
   prechorus:
-    'pre prechorus prehook prerefrain precoro preestribillo prerefrao preritornello',
-  chorus: 'chorus hook refrain coro estribillo refrao ritornello',
-  bridge: 'bridge middle8 middleeight puente ponte pont',
-  outro: 'outro coda',
+    'pre prechorus prehook prerefrain precoro preestribillo prerefrao preritornello bメロ',
+  chorus: 'chorus hook refrain coro estribillo refrao ritornello припев サビ 副歌 후렴',
+  bridge: 'bridge middle8 middleeight puente ponte pont бридж cメロ 桥段 브릿지',
+  outro: 'outro coda アウトロ 尾奏',
   other:
     'postchorus posthook postcoro instrumental interlude interludio breakdown guitarsolo ' +
-    'pianosolo saxsolo drumsolo basssolo instrumentalbreak dancebreak turnaround',
+    'pianosolo saxsolo drumsolo basssolo instrumentalbreak guitarbreak dancebreak ' +
+    'turnaround проигрыш 間奏 间奏',
 };
 
 /** Names that are also plausible lyrics, so they need markup or a number to be a heading. */
@@ -23,20 +25,26 @@ const AMBIGUOUS_NAMES_BY_KIND: Partial<Record<SectionKind, string>> = {
   prechorus: 'pc lift build buildup',
   chorus: 'c ch',
   bridge: 'br',
-  outro: 'ending',
+  outro: 'end ending',
   other: 'other solo break drop tag vamp post skit',
 };
 
 const MAX_HEADING_LENGTH = 120;
-const MARKUP_CHARACTERS = [...'#*_=~-–—>•.: '];
+const MARKUP_CHARACTERS = [...'#*_=~-–—>•.:; '];
 const BRACKETED_LABEL = /^[*_#\s]*[[({<【（［]([^\])}>】）］]+)[\])}>】）］][*_:]*(.*)$/;
 const COLON_LABEL = /^([^:：]+[:：][*_]*)(.*)$/;
-const LABEL_ANNOTATION = /\s*(?:[:([]|\s[-–—/]\s).*$/;
-const REPEAT_COUNT = /[([]?(?:[x×] ?\d+|\d+ ?[x×]|repeat)[)\]]?$/;
+const LABEL_ANNOTATION = /\s*(?:[:([/]|\s[-–—]\s|(?<=\d) ?[&,+]).*$/;
+const LABEL_QUALIFIER = /^(?:spoken|sung|instrumental|half|double|short|alt|alternate) /;
+/** Up to three capitalized words after a dash, as in "Verse 2 - Dana". */
+const PERFORMER_SUFFIX = /\s[-–—]\s(?:(?:\p{Lu}\p{L}+|&) ?){1,3}$/u;
+const DECORATION = /[\p{Cf}\u2600-\u27BF\uFE0F\u{1F300}-\u{1FAFF}]/gu;
+const REPEAT_COUNT = /[([]?(?:[x×] ?\d+|\d+ ?[x×]|repeat|to fade)[)\]]?$/;
 const ONLY_REPEAT_COUNT = new RegExp(`^${REPEAT_COUNT.source}`, 'i');
 const TRAILING_REMARK = /\s*[([][^()[\]]*[)\]]$/;
-const NUMBER_PREFIX = /^(?:\d+(?:st|nd|rd|th|\.)?|first|second|third|fourth|last|final) /;
-const NUMBER_SUFFIX = /(?:[ .#]*\d{1,2}[a-d]?| (?:i{1,3}|iv|v|one|two|three|four|five))$/;
+const NUMBER_PREFIX =
+  /^(?:\d+(?:st|nd|rd|th|[.)])?|[ivx]+\.|first|second|third|fourth|last|final|repeat) /;
+const NUMBER_SUFFIX =
+  /(?:[ .#]*\d{1,2}[a-d]?\)?| (?:[a-d]|i{1,3}|iv|v|one|two|three|four|five))$/;
 
 export interface Heading {
   kind: SectionKind;
@@ -49,7 +57,9 @@ function indexNames(
 ): Map<string, SectionKind> {
   return new Map(
     SECTION_KINDS.flatMap((kind) =>
-      (namesByKind[kind]?.split(' ') ?? []).map((name) => [name, kind] as const)
+      (namesByKind[kind]?.split(' ') ?? []).map(
+        (name) => [foldLabel(name), kind] as const
+      )
     )
   );
 }
@@ -58,7 +68,7 @@ const KIND_BY_NAME = indexNames(NAMES_BY_KIND);
 const KIND_BY_AMBIGUOUS_NAME = indexNames(AMBIGUOUS_NAMES_BY_KIND);
 
 function foldLabel(label: string): string {
-  return normalizeSearchText(label.replace(/\p{Cf}/gu, ''));
+  return normalizeSearchText(label.replace(DECORATION, ''));
 }
 
 function removeSeparators(name: string): string {
@@ -83,13 +93,15 @@ function parseBracketedHeading(line: string): Heading | null {
   const name = foldLabel(label).replace(LABEL_ANNOTATION, '');
   const inlineText = ONLY_REPEAT_COUNT.test(remainder.trim()) ? '' : remainder.trim();
   // "(Break) my heart" is a lyric with a backing vocal, and "[C] Hold on" has a chord.
-  const kind = findKind(name, inlineText === '' && name.length > 1);
+  const kind =
+    findKind(name, inlineText === '' && name.length > 1) ??
+    findKind(name.replace(LABEL_QUALIFIER, ''), false);
   return kind ? { kind, inlineText } : null;
 }
 
 function parseBareHeading(line: string): Heading | null {
   if (line.length > MAX_HEADING_LENGTH) return null;
-  const label = foldLabel(line);
+  const label = foldLabel(line.replace(PERFORMER_SUFFIX, ''));
   const kind =
     findKind(label, false) ??
     findKind(trim(label, MARKUP_CHARACTERS).replace(TRAILING_REMARK, ''), false);

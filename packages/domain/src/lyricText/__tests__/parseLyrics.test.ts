@@ -25,6 +25,25 @@ test.each([
   ['--- Bridge ---', 'bridge'],
   ['\u200bBridge', 'bridge'],
   ['[Solo]', 'other'],
+  ['Verse 1 – Dana', 'verse'],
+  ['Chorus - Dana & Jo', 'chorus'],
+  ['[Chorus/Outro]', 'chorus'],
+  ['[Verse 1 & 2]', 'verse'],
+  ['[Pre-Chorus 1, Dana]', 'prechorus'],
+  ['[Spoken Intro]', 'intro'],
+  ['[Half Chorus]', 'chorus'],
+  ['(repeat chorus x2)', 'chorus'],
+  ['Chorus to fade', 'chorus'],
+  ['Chorus B', 'chorus'],
+  ['🎵 Chorus 🎵', 'chorus'],
+  ['Verse 1)', 'verse'],
+  ['2) Chorus', 'chorus'],
+  ['II. Verse', 'verse'],
+  ['Припев:', 'chorus'],
+  ['サビ', 'chorus'],
+  ['Aメロ', 'verse'],
+  ['副歌：', 'chorus'],
+  ['[후렴]', 'chorus'],
   ['Guitar solo', 'other'],
 ])('reads %j as a heading of kind %s', (heading, kind) => {
   expect(parseLyrics(`${heading}\nLamps on the pier`)).toEqual([
@@ -43,6 +62,10 @@ test.each([
   '(Break) my heart again',
   '(Bridge over water)',
   '[whispered]',
+  'Bridge - the one we burned',
+  '(Hook, line and sinker)',
+  'Repeat after me',
+  '🎵',
   '[C]',
   '[C] Hold the door',
   '1, 2, 3, 4',
@@ -78,4 +101,23 @@ test('wraps text without spaces between surrogate pairs', () => {
   const text = `a${'🎸'.repeat(LIMITS.lineLength / 2)}`;
 
   expect(parseLyrics(text)[0]?.lines).toEqual([text.slice(0, -2), '🎸']);
+});
+
+test('ends a stanza at a spaced rule', () => {
+  expect(parseLyrics('Gulls\n* * *\nRope').map(({ lines }) => lines)).toEqual([
+    ['Gulls'],
+    ['Rope'],
+  ]);
+});
+
+test('keeps the stanzas of double-spaced text together', () => {
+  const text = ['Gulls', 'Rope', '', 'Nets', 'Oars', 'Chorus', 'Haul', 'Away'].join(
+    '\n\n'
+  );
+
+  expect(parseLyrics(text)).toMatchObject([
+    { kind: 'verse', lines: ['Gulls', 'Rope'] },
+    { kind: 'verse', lines: ['Nets', 'Oars'] },
+    { kind: 'chorus', lines: ['Haul', 'Away'] },
+  ]);
 });
