@@ -54,7 +54,7 @@ export class MutationQueue<Context> {
     const lastMutation = this.listPending(orderingKey).at(-1) as
       Mutation<Payload> | undefined;
     const coalescedPayload =
-      lastMutation?.type === type && !this.isSending(lastMutation)
+      lastMutation?.type === type && !lastMutation.wasSent
         ? definition.coalesce?.(lastMutation.payload, payload)
         : null;
 
@@ -184,7 +184,11 @@ export class MutationQueue<Context> {
     const { type, orderingKey, sequence, payload } = mutation;
     this.attemptByOrderingKey.set(orderingKey, { status: 'sending', sequence });
     try {
-      await this.getDefinition(type).send(this.options.getContext(), payload);
+      const definition = this.getDefinition(type);
+      if (definition.coalesce && !mutation.wasSent) {
+        this.mutations.writePending({ ...mutation, wasSent: true });
+      }
+      await definition.send(this.options.getContext(), payload);
     } catch (error) {
       const failure = this.options.classifyError(error);
       if (failure.kind !== 'refused' || TRANSIENT_REASONS.includes(failure.reason)) {

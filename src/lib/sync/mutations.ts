@@ -7,6 +7,8 @@ export interface Mutation<Payload = unknown> {
   type: string;
   orderingKey: string;
   payload: Payload;
+  /** The server may have applied this payload, so no later one is coalesced into it. */
+  wasSent?: boolean;
 }
 
 export interface RefusedMutation extends Mutation {

@@ -130,6 +130,21 @@ test('coalesces with a waiting mutation but not with one that is being sent', as
   expect(listSentTexts()).toEqual(['a', 'abc']);
 });
 
+test('does not coalesce with a mutation that was sent before a restart', async () => {
+  const overrides = { coalesce: (_waiting: Payload, payload: Payload) => payload };
+  const before = createQueue(overrides);
+  before.send.mockImplementation(neverAnswer);
+  before.queue.resume();
+  before.enqueue('a');
+
+  const after = createQueue(overrides, before.storage);
+  ['ab', 'abc'].forEach((text) => after.enqueue(text));
+  after.queue.resume();
+  await after.queue.flush('song');
+
+  expect(after.listSentTexts()).toEqual(['a', 'abc']);
+});
+
 test('rejects a flush while paused', async () => {
   const { queue, enqueue } = createQueue();
   enqueue('first');
