@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { LineInputModel } from '../services/input/LineInputModel';
 
 /** A model whose native input holds `text`, with the caret at `caretOffset`. */
@@ -18,6 +20,12 @@ function createSplitModel(head: string, tail: string) {
 function buildInsertion(offset: number, insertedText: string) {
   return { start: offset, end: offset, insertedText };
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 describe('text changes', () => {
   test('locates a repeated character at the caret', () => {
@@ -57,6 +65,27 @@ describe('text changes', () => {
     }
   );
 
+  test('reads a repeated report of the split as no change', () => {
+    expect(createSplitModel('low', '').readChange('low\n')).toEqual(
+      buildInsertion(0, '')
+    );
+  });
+
+  test('recovers an IME replacement while the input stays stale', () => {
+    const model = createSplitModel('low', '');
+    model.readChange('low\nk');
+    model.setValue('line-2', 'k', 1);
+
+    expect(model.readChange('low\nか')).toEqual({ start: 0, end: 1, insertedText: 'か' });
+  });
+
+  test('reads a later paste of the split line as a paste', () => {
+    const model = createSplitModel('low', '');
+    jest.advanceTimersByTime(1_000);
+
+    expect(model.readChange('low\n')).toEqual(buildInsertion(0, 'low\n'));
+  });
+
   test('does not mistake a repeat of the previous line for stale text', () => {
     expect(createSplitModel('love', '').readChange('love ')).toEqual(
       buildInsertion(0, 'love ')
@@ -80,8 +109,22 @@ describe('text changes', () => {
 });
 
 describe('Backspace', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
+  test('does not merge on iOS after a tap at the end, which fires no selection event', () => {
+    expect(new LineInputModel('line-1', 'tide').readBackspace()).toBe(false);
+  });
+
+  test('merges on Android after a tap at the start, which fires no selection event', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    expect(new LineInputModel('line-1', 'tide').readBackspace()).toBe(true);
+  });
+
+  test('does not merge on iOS after a co-writer filled the unfocused line', () => {
+    const model = new LineInputModel('line-1', '');
+    model.setValue('line-1', 'tide', model.mapUnfocusedCaretOffset('tide'));
+
+    expect(model.readBackspace()).toBe(false);
+  });
 
   test('merges at the start of the line', () => {
     expect(createModel('tide', 0).readBackspace()).toBe(true);

@@ -44,10 +44,12 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
         );
       }
     } else if (model.value !== text || model.lineId !== lineId) {
-      const offset = model.mapCaretOffset(text);
-      model.setValue(lineId, text, offset);
       if (lineId !== null && editor.focus.getState().activeRowId === lineId) {
+        const offset = model.mapCaretOffset(text);
+        model.setValue(lineId, text, offset);
         requestCaret(editor, { lineId, offset }, false);
+      } else {
+        model.setValue(lineId, text, model.mapUnfocusedCaretOffset(text));
       }
     }
   }, [caretRequest, editor, inputRef, lineId, model, onTyped, rowKey, text]);
@@ -116,11 +118,19 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
     publishCursor();
   }
 
+  // A rewrite moves the native caret, and React Native skips a `selection` that equals the
+  // last reported one unless it comes in the same render as the new `value`.
+  const isFocusedRewrite =
+    model.value !== text &&
+    editor.focus.getState().activeRowId === lineId &&
+    lineId !== null;
+  const caretOffset =
+    caretRequest?.offset ?? (isFocusedRewrite ? model.mapCaretOffset(text) : null);
+
   return {
     value: text,
-    selection: caretRequest
-      ? { start: caretRequest.offset, end: caretRequest.offset }
-      : undefined,
+    selection:
+      caretOffset === null ? undefined : { start: caretOffset, end: caretOffset },
     onChangeText: handleChangeText,
     onKeyPress: handleKeyPress,
     onSelectionChange: handleSelectionChange,

@@ -1,13 +1,19 @@
+import { clamp } from 'es-toolkit';
+import { Platform } from 'react-native';
+
 import {
   diffText,
   mapOffset,
   recoverStaleInsertion,
+  removeStaleLines,
   type PendingRewrite,
   type TextChange,
 } from './textChanges';
 
 /** Android reports the Backspace of a composing keyboard within this time of its deletion. */
 const LATE_BACKSPACE_WINDOW_MS = 50;
+/** After this time, the lines of a split that the input reports again are a new paste. */
+const STALE_LINES_WINDOW_MS = 500;
 
 export interface Selection {
   start: number;
@@ -19,10 +25,11 @@ export interface Selection {
  * are read against this model instead of against props.
  */
 export class LineInputModel {
-  selection: Selection = { start: 0, end: 0 };
+  selection: Selection;
 
   private nativeText: string;
   private pendingRewrite: PendingRewrite | null = null;
+  private rewrittenAt = 0;
   private isBackspaceInProgress = false;
   private unreportedDeletionAt = 0;
 
@@ -30,16 +37,18 @@ export class LineInputModel {
     public lineId: string | null,
     public value: string
   ) {
+    // A first tap on this offset fires no selection event, because nothing changed natively.
+    const caretOffset = Platform.OS === 'ios' ? value.length : 0;
+    this.selection = { start: caretOffset, end: caretOffset };
     this.nativeText = value;
   }
 
   /** Interprets `onChangeText` as a change to `value`. Follow it with `setValue`. */
   readChange(reportedText: string): TextChange {
     const change =
-      (this.pendingRewrite &&
-        recoverStaleInsertion(this.value, this.pendingRewrite, reportedText)) ??
+      this.recoverStaleChange(reportedText) ??
       diffText(this.value, reportedText, this.selection.end);
-    const isDeletion = reportedText.length < this.value.length;
+    const isDeletion = change.insertedText.length < change.end - change.start;
     this.unreportedDeletionAt =
       isDeletion && !this.isBackspaceInProgress ? Date.now() : 0;
     this.isBackspaceInProgress = false;
@@ -67,6 +76,7 @@ export class LineInputModel {
   setValue(lineId: string | null, value: string, caretOffset: number): boolean {
     const isRewrite = value !== this.nativeText;
     this.pendingRewrite = isRewrite ? { staleText: this.nativeText, caretOffset } : null;
+    this.rewrittenAt = Date.now();
     this.lineId = lineId;
     this.value = value;
     this.selection = { start: caretOffset, end: caretOffset };
@@ -77,5 +87,24 @@ export class LineInputModel {
   mapCaretOffset(text: string): number {
     const caretOffset = this.selection.end;
     return mapOffset(caretOffset, diffText(this.value, text, this.value.length));
+  }
+
+  /** The native caret after a rewrite without a selection. iOS keeps its distance from the end. */
+  mapUnfocusedCaretOffset(text: string): number {
+    const shift = Platform.OS === 'ios' ? text.length - this.value.length : 0;
+    return clamp(this.selection.end + shift, 0, text.length);
+  }
+
+  /** `null` unless the native input changed its text before the pending rewrite reached it. */
+  private recoverStaleChange(reportedText: string): TextChange | null {
+    const { value, pendingRewrite } = this;
+    if (!pendingRewrite) return null;
+    const isRecent = Date.now() - this.rewrittenAt < STALE_LINES_WINDOW_MS;
+    const lastLine = isRecent
+      ? removeStaleLines(value, pendingRewrite, reportedText)
+      : null;
+    return lastLine === null
+      ? recoverStaleInsertion(value, pendingRewrite, reportedText)
+      : diffText(value, lastLine, this.selection.end);
   }
 }

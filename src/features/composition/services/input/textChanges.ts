@@ -80,3 +80,21 @@ export function recoverStaleInsertion(
     ? { start: caretOffset, end: caretOffset, insertedText }
     : null;
 }
+
+/**
+ * Returns `reportedText` without the lines that a split has already moved out of the input,
+ * or `null` when it does not start with them. Otherwise a deletion, an IME replacement or a
+ * repeated event right after Return would insert those lines a second time.
+ */
+export function removeStaleLines(
+  value: string,
+  { staleText }: PendingRewrite,
+  reportedText: string
+): string | null {
+  const staleLines = staleText.slice(0, staleText.length - value.length);
+  const isStale =
+    staleText.endsWith(`\n${value}`) &&
+    staleLines.trim() !== '' &&
+    reportedText.startsWith(staleLines);
+  return isStale ? reportedText.slice(staleLines.length) : null;
+}
