@@ -102,7 +102,7 @@ test('conflicts survive a restart, and resolve to one take or both', async ({
   await expectStoredLines(id, ['Gulls sleep', 'Rope holds']);
   await pressButton(adaPage, 'Choose a take for Verse, line 1');
   await expect(
-    adaPage.getByRole('radio', { name: /Yours Gulls wheel low/ })
+    adaPage.getByRole('radio', { name: /Yours .* Gulls wheel low/ })
   ).toBeChecked();
   await pressButton(adaPage, 'Keep both');
   await adaPage.getByRole('radio', { name: /Ben’s .* Rope holds/ }).click();

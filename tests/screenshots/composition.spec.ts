@@ -1,10 +1,15 @@
+import { createProjectCallable } from '@couplet/domain';
+
+import { createFromMenu } from '../support/catalogPage';
 import {
   appendToLine,
   expectStoredLines,
   getLineInput,
   pressButton,
 } from '../support/editorPage';
+import { deleteSectionAs, replaceLineAs } from '../support/lyricEdits';
 import {
+  callAs,
   captureScene,
   createLyrics,
   createProject,
@@ -115,6 +120,88 @@ test('typing offline, and the conflicts that follow', async ({ openApp }) => {
   await pressButton(page, 'Use this one');
   await expect(page.getByRole('button', { name: 'Leave it deleted' })).toBeVisible();
   await captureScene(page, 'composition-conflict-deleted');
+});
+
+test('conflicts with deleted sections', async ({ openApp }) => {
+  const [tess, idris] = await createWriters();
+  const { id } = await createProject(tess, { title: 'Last Ferry', cowriters: [idris] });
+  await createLyrics(id, tess, [
+    { kind: 'chorus', lines: ['Hold the last ferry for me', 'One more mile'] },
+    { kind: 'bridge', lines: ['The harbour lights go'] },
+  ]);
+  const page = await openApp(tess, `/project/${id}`);
+  await expect(getLineInput(page, 'Bridge, line 1')).toBeVisible();
+
+  await goOffline(page);
+  await appendToLine(page, 'Chorus, line 2', ' of open sea');
+  await pressButton(page, 'Options for Bridge');
+  await pressButton(page, 'Delete section');
+  await deleteSectionAs(idris, id, 'chorus');
+  await replaceLineAs(idris, id, {
+    previousText: 'The harbour lights go',
+    text: 'The harbour lights go out in pairs',
+  });
+  await goOnline(page);
+  await expect(page.getByText('Bridge stays, because')).toBeVisible();
+  await captureScene(page, 'composition-section-kept');
+
+  await pressButton(page, 'Choose a take for Chorus, line 1');
+  await expect(
+    page.getByRole('dialog', { name: 'This section was deleted' })
+  ).toBeVisible();
+  await captureScene(page, 'composition-conflict-section');
+  await pressButton(page, 'Restore with my take');
+  await expect(page.getByRole('dialog', { name: 'This line has changed' })).toBeVisible();
+  await captureScene(page, 'composition-conflict-changed');
+  await pressButton(page, 'Keep the line');
+  await expectStoredLines(id, [
+    'Hold the last ferry for me',
+    'One more mile of open sea',
+    'The harbour lights go out in pairs',
+  ]);
+});
+
+test('an edit that the server refused', async ({ openApp }) => {
+  const [tess, idris] = await createWriters();
+  const { id } = await createProject(tess, { title: 'Last Ferry', cowriters: [idris] });
+  await createLyrics(id, tess, [{ kind: 'chorus', lines: ['Hold the last ferry'] }]);
+  const page = await openApp(tess, `/project/${id}`);
+  await page.route('**/applyLyricEdits', (route) =>
+    route.fulfill({
+      status: 400,
+      headers: { 'access-control-allow-origin': '*' },
+      json: {
+        error: { status: 'INVALID_ARGUMENT', details: { reason: 'invalidRequest' } },
+      },
+    })
+  );
+
+  await appendToLine(page, 'Chorus, line 1', ' for me');
+  await pressButton(page, 'Choose a take for Chorus, line 1');
+  await expect(page.getByRole('button', { name: 'Copy my text' })).toBeVisible();
+  await captureScene(page, 'composition-conflict-refused');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await expectStoredLines(id, ['Hold the last ferry for me']);
+});
+
+test('a song that the server refused to create', async ({ openApp }) => {
+  const [tess, idris] = await createWriters();
+  const page = await openApp(tess);
+  await expect(page.getByText('No songs yet')).toBeVisible();
+  await goOffline(page);
+  await createFromMenu(page, 'New project', 'Tunnel Song');
+  await getLineInput(page, 'Write your first line').click();
+  await page.keyboard.type('No bars below the river\nJust wheels and yellow light');
+
+  const projectId = new URL(page.url()).pathname.replace('/project/', '');
+  await callAs(idris, createProjectCallable, { projectId, title: 'Same id' });
+  await goOnline(page);
+
+  await expect(page.getByText('This song couldn’t be created')).toBeVisible();
+  await expect(page.getByText('These words are only on this phone.')).toBeVisible();
+  await expect(page.getByText('Just wheels and yellow light')).toBeVisible();
+  await captureScene(page, 'composition-not-created');
 });
 
 test('an empty song', async ({ openApp }) => {

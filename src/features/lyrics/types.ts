@@ -39,6 +39,7 @@ export type LyricConflict = ConflictCause & {
   id: string;
   lineIds: string[];
   localText: string;
+  localEditedAt: number;
   remoteText: string;
   remoteEditorId: string | null;
   /** The revs behind `remoteText`. Resolving overwrites these and no later ones. */

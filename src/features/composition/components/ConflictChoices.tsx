@@ -33,7 +33,10 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
 
   const localTake = {
     writer: getWriter({ participants }, uid),
-    caption: t('conflict.yours'),
+    caption: t('conflict.timedCaption', {
+      caption: t('conflict.yours'),
+      time: formatRelativeTime(conflict.localEditedAt),
+    }),
     text: localText,
   };
   const remoteOwner =

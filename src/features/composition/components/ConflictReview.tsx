@@ -13,8 +13,8 @@ import {
 import { getWriter } from '@/features/project';
 
 import { useEditorContext } from '../hooks/EditorContext';
+import { useKeptSectionToast } from '../hooks/useKeptSectionToast';
 import { describeConflict } from '../services/conflictLabels';
-import { reportLimit } from '../services/editorCommands';
 import { ConflictChoices } from './ConflictChoices';
 
 interface ConflictReviewProps {
@@ -35,14 +35,13 @@ export function ConflictReview(props: ConflictReviewProps): ReactElement {
   const remoteWriter = conflict?.remoteEditorId
     ? getWriter({ participants }, conflict.remoteEditorId)
     : null;
+  useKeptSectionToast(editor.lyrics);
 
   function handleResolve(choice: ConflictChoice): void {
     if (!conflict) return;
-    const result = resolveConflict(editor.lyrics, conflict, choice);
+    resolveConflict(editor.lyrics, conflict, choice);
     const nextConflict = conflicts.find(({ id }) => id !== conflict.id);
-    // A native sheet would cover the toast that names the limit.
-    onOpenConflict(result.status === 'limitExceeded' ? null : (nextConflict?.id ?? null));
-    reportLimit(result);
+    onOpenConflict(nextConflict?.id ?? null);
   }
 
   return (

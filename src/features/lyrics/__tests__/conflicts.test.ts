@@ -30,6 +30,17 @@ describe('text against text', () => {
     });
   });
 
+  test('the local copy carries the time of its last keystroke', async () => {
+    const { ana } = await createTextConflict();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(1_000);
+
+    typeText(ana, 'l0', 'by ana again');
+    clock.mockRestore();
+    await ana.sync();
+
+    expect(ana.listConflicts()).toMatchObject([{ localEditedAt: 1_000 }]);
+  });
+
   test('the conflict survives a restart', async () => {
     const { ana, conflict } = await createTextConflict();
 
@@ -186,6 +197,18 @@ describe('deletes', () => {
     expect(ana.listConflicts()).toMatchObject([
       { kind: 'deleteAgainstChange', remoteText: 'changed' },
     ]);
+  });
+
+  test('only a deleted section that a co-writer added to is reported as kept', async () => {
+    const { ana, ben } = createSong([['a'], ['b']]);
+    typeText(ben, 'l1', 'b\nadded');
+    await ben.sync();
+
+    commands.deleteSection(ana.lyrics, 's0');
+    commands.deleteSection(ana.lyrics, 's1');
+    await ana.sync();
+
+    expect(ana.lyrics.keptSectionIds.getState()).toEqual(['s1']);
   });
 });
 

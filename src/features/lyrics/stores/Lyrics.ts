@@ -20,6 +20,7 @@ import {
   acknowledgeBatch,
   EMPTY_OUTBOX,
   listAllGroups,
+  listKeptSectionIds,
   listPendingGroups,
   refuseBatch,
   startBatch,
@@ -89,6 +90,8 @@ export class Lyrics implements LyricsReader {
   readonly projectId: string;
   readonly view: StoreApi<LyricsView>;
   readonly history = createStore<UndoHistory>(() => ({ undoSteps: [], redoSteps: [] }));
+  /** Deleted sections that the server kept. The editor reports them, and then empties it. */
+  readonly keptSectionIds = createStore<string[]>(() => []);
   readonly generateId: () => string;
   readonly sendNow: () => void;
   private readonly options: LyricsOptions;
@@ -154,6 +157,10 @@ export class Lyrics implements LyricsReader {
       mergeDocuments(after.stored, result),
       acknowledgeBatch(after.outbox, result)
     );
+    const keptSectionIds = listKeptSectionIds(outbox.batch, result);
+    if (keptSectionIds.length > 0) {
+      this.keptSectionIds.setState((ids) => [...ids, ...keptSectionIds], true);
+    }
   }
 
   handleRefusal(reason: RefusalReason): void {

@@ -175,7 +175,8 @@ function findCause(
 
 export function describeConflict(
   conflict: ConflictEntries,
-  { local, stored }: { local: LyricsReader; stored: LyricsReader }
+  { local, stored }: { local: LyricsReader; stored: LyricsReader },
+  { editedAtById }: Outbox
 ): LyricConflict {
   const lineIds = listLineIds(conflict);
   const localLines = listLocalLines(conflict, local);
@@ -186,6 +187,9 @@ export function describeConflict(
     id: conflict.id,
     lineIds,
     localText: localLines.map(({ text }) => text).join('\n'),
+    localEditedAt: Math.max(
+      ...[conflict.id, ...lineIds].map((id) => editedAtById[id] ?? 0)
+    ),
     remoteText: remoteLines.map(({ text }) => text).join('\n'),
     remoteEditorId: maxBy(remoteLines, (line) => line.updatedAt)?.lastEditorId ?? null,
     remoteRevByLineId: Object.fromEntries(storedLines.map(({ id, rev }) => [id, rev])),

@@ -120,7 +120,7 @@ export function buildView(
   groups.forEach((group) => local.applyGroup(group));
 
   const conflicts = groupRejectedEntries(outbox, stored).map((conflict) =>
-    describeConflict(conflict, { local, stored })
+    describeConflict(conflict, { local, stored }, outbox)
   );
   const conflictIdByLineId = new Map(
     conflicts.flatMap(({ id, lineIds }) => lineIds.map((lineId) => [lineId, id]))

@@ -1,7 +1,9 @@
 import {
   hasContent,
+  isActive,
   LIMITS,
   listLineEdits,
+  listSectionEdits,
   type EditBatchResult,
   type EditGroup,
   type LineContent,
@@ -9,6 +11,7 @@ import {
   type LyricEdit,
   type RejectionReason,
 } from '@couplet/domain';
+import { pick } from 'es-toolkit';
 import { findLastIndex } from 'es-toolkit/compat';
 
 import type { RefusalReason } from '@/lib/firebase';
@@ -30,9 +33,11 @@ export interface Outbox {
   batch: SentBatch | null;
   /** Made after the edits of `batch`, oldest first. */
   entries: OutboxEntry[];
+  /** When the writer last edited each of these lines and sections, by this phone's clock. */
+  editedAtById: Record<string, number>;
 }
 
-export const EMPTY_OUTBOX: Outbox = { batch: null, entries: [] };
+export const EMPTY_OUTBOX: Outbox = { batch: null, entries: [], editedAtById: {} };
 
 /** The groups that the server has yet to answer. */
 export function listPendingGroups({ batch, entries }: Outbox): EditGroup[] {
@@ -110,8 +115,10 @@ export function appendGroups(outbox: Outbox, groups: EditGroup[]): Outbox {
   const [firstGroup] = groups;
   const coalescedEntries =
     firstGroup && groups.length === 1 ? coalesceTyping(outbox.entries, firstGroup) : null;
+  const editTimes = groups.flat().map(({ id }): [string, number] => [id, Date.now()]);
   return {
     ...outbox,
+    editedAtById: { ...outbox.editedAtById, ...Object.fromEntries(editTimes) },
     entries:
       coalescedEntries ??
       rejectDependents([...outbox.entries, ...groups.map((group) => ({ group }))]),
@@ -165,6 +172,15 @@ export function collectContents(groups: EditGroup[]): Map<string, LineContent> {
   );
 }
 
+function replaceBatch({ editedAtById }: Outbox, entries: OutboxEntry[]): Outbox {
+  const remainingIds = entries.flatMap(({ group }) => group.map(({ id }) => id));
+  return {
+    batch: null,
+    entries: rejectDependents(entries),
+    editedAtById: pick(editedAtById, remainingIds),
+  };
+}
+
 /**
  * Ends the batch. This is the only place where a `baseRev` advances, and only to the rev
  * at which the server holds exactly the text that this phone sent.
@@ -191,7 +207,7 @@ export function acknowledgeBatch(outbox: Outbox, result: EditBatchResult): Outbo
     ...entry,
     group: replaceBaseRevs(entry.group, advanceBaseRev),
   }));
-  return { batch: null, entries: rejectDependents(entries) };
+  return replaceBatch(outbox, entries);
 }
 
 /** Keeps a refused request's edits as a conflict, except for copies that the writer discarded. */
@@ -199,10 +215,20 @@ export function refuseBatch(outbox: Outbox, rejection: RefusalReason): Outbox {
   const refusedEntries = (outbox.batch?.groups ?? [])
     .filter((group) => group.every((edit) => edit.type !== 'revision'))
     .map((group) => ({ group, rejection }));
-  return {
-    batch: null,
-    entries: rejectDependents([...refusedEntries, ...outbox.entries]),
-  };
+  return replaceBatch(outbox, [...refusedEntries, ...outbox.entries]);
+}
+
+/** The sections that the batch deleted and the server kept, because a co-writer wrote in them. */
+export function listKeptSectionIds(
+  { groups }: SentBatch,
+  result: EditBatchResult
+): string[] {
+  const lastEditById = new Map(
+    listSectionEdits(groups.flat()).map((edit) => [edit.id, edit])
+  );
+  return result.sections
+    .filter((section) => isActive(section) && lastEditById.get(section.id)?.isDeleted)
+    .map(({ id }) => id);
 }
 
 /** How many lines and sections the groups change, and their text. */

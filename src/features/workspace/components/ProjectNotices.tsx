@@ -1,14 +1,17 @@
 import { countDaysUntilPurge, type Project } from '@couplet/domain';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button, EmptyState } from '@/components/ui';
-import { getWriter, restoreProject } from '@/features/project';
+import { createProjectMutation, getWriter, restoreProject } from '@/features/project';
 import { UnsyncedChangeList } from '@/features/sync';
 import { useSession } from '@/lib/session';
+import { selectPayloads } from '@/lib/sync';
 import { useCurrentTime } from '@/lib/time';
 
 import { PaddedScrollView } from './PaddedScrollView';
@@ -60,14 +63,21 @@ export function DeletedProjectNotice({ project }: { project: Project }): ReactEl
   );
 }
 
-export function RemovedMemberNotice({ projectId }: { projectId: string }): ReactElement {
+/** For a user who is not a member: they were removed, or the server refused to create the song. */
+export function NoAccessNotice({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation('project');
+  const isCreationRefused = useStore(useSession().mutationQueue.store, (state) =>
+    selectPayloads(state.refusedMutations, createProjectMutation).some(
+      ({ id }) => id === projectId
+    )
+  );
+  const cause = isCreationRefused ? 'notCreated' : 'removed';
   return (
     <PaddedScrollView>
       <EmptyState
-        icon={UserRoundX}
-        title={t('removed.title')}
-        message={t('removed.message')}
+        icon={isCreationRefused ? TriangleAlert : UserRoundX}
+        title={t(`${cause}.title`)}
+        message={t(`${cause}.message`)}
       >
         <CatalogButton />
       </EmptyState>

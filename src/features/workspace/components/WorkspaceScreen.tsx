@@ -9,7 +9,7 @@ import { NotesDrawer } from '@/features/notes';
 import { useProject } from '@/features/project';
 import { getLoadedData } from '@/lib/queries';
 
-import { DeletedProjectNotice, RemovedMemberNotice } from './ProjectNotices';
+import { DeletedProjectNotice, NoAccessNotice } from './ProjectNotices';
 import { WorkspaceHeader } from './WorkspaceHeader';
 import { WorkspaceSkeleton } from './WorkspaceSkeleton';
 import { WorkspaceTabs } from './WorkspaceTabs';
@@ -51,7 +51,7 @@ export function WorkspaceScreen(): ReactElement {
           deletedProject ? (
             <DeletedProjectNotice project={deletedProject} />
           ) : (
-            <RemovedMemberNotice projectId={projectId} />
+            <NoAccessNotice projectId={projectId} />
           )
         }
       </LoadableView>
