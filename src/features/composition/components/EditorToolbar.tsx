@@ -6,7 +6,7 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -40,11 +40,13 @@ export function EditorToolbar({
   const showsRhymes = useToolSetting('showsRhymes');
   const [areLineActionsShown, setAreLineActionsShown] = useState(false);
 
-  // Android's back button hides the keyboard without a blur event.
+  // Android's back button hides the keyboard without a blur event. iOS hides it under a
+  // focused input only for a hardware or floating keyboard, and typing then goes on.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      stopEditing(editor)
-    );
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      const isTyping = Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput();
+      if (!isTyping) stopEditing(editor);
+    });
     return () => subscription.remove();
   }, [editor]);
 
