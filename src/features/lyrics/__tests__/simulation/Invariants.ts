@@ -83,7 +83,7 @@ export class Invariants {
     for (const { uid, lyrics, queue } of phones) {
       const view = lyrics.view.getState();
       assert.deepEqual(
-        view.outbox,
+        { batch: view.outbox.batch, entries: view.outbox.entries },
         { batch: null, entries: [] },
         `${uid} has unsent edits`
       );
