@@ -38,6 +38,17 @@ describe('text changes', () => {
     expect(change).toEqual({ start: 1, end: 2, insertedText: '' });
   });
 
+  test('keeps a paste whole when it ends like the selection that it replaces', () => {
+    const model = createModel('gulls');
+    model.readSelection({ start: 0, end: 5 });
+
+    expect(model.readChange('nets\n\nropes')).toEqual({
+      start: 0,
+      end: 5,
+      insertedText: 'nets\n\nropes',
+    });
+  });
+
   test('reads a key that follows an applied split', () => {
     expect(createSplitModel('low', 'tide').readChange('atide')).toEqual(
       buildInsertion(0, 'a')

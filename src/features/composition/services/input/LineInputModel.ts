@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { Platform } from 'react-native';
 
 import {
+  applyTextChange,
   diffText,
   mapOffset,
   recoverStaleInsertion,
@@ -47,6 +48,7 @@ export class LineInputModel {
   readChange(reportedText: string): TextChange {
     const change =
       this.recoverStaleChange(reportedText) ??
+      this.readSelectionReplacement(reportedText) ??
       diffText(this.value, reportedText, this.selection.end);
     const isDeletion = change.insertedText.length < change.end - change.start;
     this.unreportedDeletionAt =
@@ -93,6 +95,17 @@ export class LineInputModel {
   mapUnfocusedCaretOffset(text: string): number {
     const shift = Platform.OS === 'ios' ? text.length - this.value.length : 0;
     return clamp(this.selection.end + shift, 0, text.length);
+  }
+
+  /** A diff would cut off what a paste has in common with the text that it replaces. */
+  private readSelectionReplacement(reportedText: string): TextChange | null {
+    const { start, end } = this.selection;
+    const tailLength = this.value.length - end;
+    const insertedText = reportedText.slice(start, reportedText.length - tailLength);
+    const change = { start, end, insertedText };
+    return start !== end && applyTextChange(this.value, change) === reportedText
+      ? change
+      : null;
   }
 
   /** `null` unless the native input changed its text before the pending rewrite reached it. */
