@@ -136,6 +136,7 @@ test('conflicts with deleted sections', async ({ openApp }) => {
   await appendToLine(page, 'Chorus, line 2', ' of open sea');
   await pressButton(page, 'Options for Bridge');
   await pressButton(page, 'Delete section');
+  await expect(page.getByText('Bridge deleted')).toBeVisible();
   await deleteSectionAs(idris, id, 'chorus');
   await replaceLineAs(idris, id, {
     previousText: 'The harbour lights go',
