@@ -4,6 +4,7 @@ import {
   getInvitationId,
   removeMemberCallable,
 } from '@couplet/domain';
+import { range, sortBy } from 'es-toolkit';
 
 import { inviteUser } from '../support/invitations';
 import {
@@ -64,6 +65,22 @@ test('acceptance check 11: a profile tagged pop and topline is found and invited
       getInvitationId(project.id, writer.id)
     )
   ).toMatchObject({ status: 'pending' });
+});
+
+test('scrolling the results loads their second page', async ({ openApp }) => {
+  const displayName = createUniqueId();
+  const writers = await Promise.all(
+    range(22).map(() => createUser({ displayName, searchable: true }))
+  );
+  const lastHandle = sortBy(writers, ['id']).at(-1)?.handle;
+  const page = await openApp(await createUser(), '/find');
+  await page.getByLabel('Search by name').fill(displayName);
+  await page.getByRole('button', { name: displayName }).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await page.getByRole('button', { name: lastHandle }).count()).toBe(1);
+  }).toPass();
 });
 
 test('someone without an account joins by link', async ({ openApp }) => {
