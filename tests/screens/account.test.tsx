@@ -88,6 +88,42 @@ describe('a link that arrives on the Sign in screen', () => {
   });
 });
 
+test('the link that started the app survives a rejected stored session', async () => {
+  const user = await createUser();
+  const { firebase } = await renderApp({ user });
+  await screen.findByText('No songs yet');
+  screen.unmount();
+  // The first answer that the restarted app gets from Auth is the sign-out below.
+  jest
+    .spyOn(firebase.auth, 'onAuthStateChanged')
+    .mockImplementationOnce((listener) =>
+      firebase.auth.beforeAuthStateChanged((nextUser) =>
+        typeof listener === 'function' ? listener(nextUser) : undefined
+      )
+    );
+  await renderApp({ path: '/settings/profile', dependencies: { firebase } });
+  await screen.findByLabelText('Display name');
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('couplet://settings/profile');
+
+  await firebase.auth.signOut();
+  await signIn(user);
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue(
+    user.displayName
+  );
+});
+
+test('an account without a profile is deleted from Profile setup', async () => {
+  const account = await createAccount();
+  await renderApp({ user: account });
+
+  await press('Delete account');
+  await type('Password', account.password);
+  await press('Delete my account');
+
+  expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+});
+
 test('a taken handle is reported at its field', async () => {
   const [account, otherUser] = await Promise.all([createAccount(), createUser()]);
   await renderApp({ user: account });

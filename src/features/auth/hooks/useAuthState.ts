@@ -8,13 +8,24 @@ import { subscribeToUser } from '../services/signedInUser';
 export type AuthState =
   | { status: 'restoring' }
   | { status: 'signedOut' }
-  | { status: 'signedIn'; uid: string }
-  /** Signed out, after being signed in since the hook mounted. */
+  | { status: 'signedIn'; uid: string; isConfirmed: boolean }
+  /** Signed out, because Auth did not restore the user that the app started with. */
+  | { status: 'sessionRejected' }
+  /** Signed out, after Auth had confirmed a user since the hook mounted. */
   | { status: 'sessionEnded' };
 
 function readInitialState(): AuthState {
   const uid = readLastUid();
-  return uid === null ? { status: 'restoring' } : { status: 'signedIn', uid };
+  return uid === null
+    ? { status: 'restoring' }
+    : { status: 'signedIn', uid, isConfirmed: false };
+}
+
+function getSignedOutState(previousState: AuthState): AuthState {
+  if (previousState.status !== 'signedIn') {
+    return { status: 'signedOut' };
+  }
+  return { status: previousState.isConfirmed ? 'sessionEnded' : 'sessionRejected' };
 }
 
 /**
@@ -29,10 +40,10 @@ export function useAuthState(): AuthState {
     () =>
       subscribeToUser(firebase, (user) => {
         writeLastUid(user?.uid ?? null);
-        setAuthState(({ status }) =>
+        setAuthState((previousState) =>
           user
-            ? { status: 'signedIn', uid: user.uid }
-            : { status: status === 'signedIn' ? 'sessionEnded' : 'signedOut' }
+            ? { status: 'signedIn', uid: user.uid, isConfirmed: true }
+            : getSignedOutState(previousState)
         );
       }),
     [firebase]

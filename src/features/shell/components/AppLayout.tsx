@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useAuthState } from '@/features/auth';
 import { MediaProvider } from '@/features/media';
 
 import { useLatestLinkPath } from '../hooks/useLatestLinkPath';
@@ -14,9 +15,10 @@ import { SessionComponents } from './SessionComponents';
  * the router keeps the requested route and opens it once the stack mounts.
  */
 export function AppLayout(): ReactElement {
-  const linkPath = useLatestLinkPath();
+  const authState = useAuthState();
+  const linkPath = useLatestLinkPath(authState.status === 'sessionRejected');
   return (
-    <AuthGate>
+    <AuthGate authState={authState}>
       <ProfileGate>
         <MediaProvider>
           <Stack screenOptions={{ headerShown: false }}>

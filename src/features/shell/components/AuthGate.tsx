@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import { SignInScreen, useAuthState } from '@/features/auth';
+import { SignInScreen, type AuthState } from '@/features/auth';
 import { useDependencies } from '@/lib/dependencies';
 import { createSession, SessionProvider } from '@/lib/session';
 
@@ -32,14 +32,18 @@ function LayoutReset(): null {
   return null;
 }
 
-/** Renders `children` inside the signed-in account's session, or else Sign in. */
-export function AuthGate({ children }: { children: ReactNode }): ReactElement | null {
-  const authState = useAuthState();
+interface AuthGateProps {
+  authState: AuthState;
+  children: ReactNode;
+}
 
+/** Renders `children` inside the signed-in account's session, or else Sign in. */
+export function AuthGate({ authState, children }: AuthGateProps): ReactElement | null {
   switch (authState.status) {
     case 'restoring':
       return null;
     case 'signedOut':
+    case 'sessionRejected':
       return <SignInScreen />;
     case 'sessionEnded':
       return <LayoutReset />;
