@@ -7,20 +7,24 @@ import {
 import { chunk, range } from 'es-toolkit';
 
 import { createCallAs } from '../../dev/backend/callAs';
+import { createFakeObjectStorage } from '../../dev/fakes/createFakeObjectStorage';
 import { createDevFunctions } from '../../dev/functions/createDevFunctions';
 import {
   LanguageModelError,
   type LanguageModel,
 } from '../../functions/src/languageModel';
+import { purgeProject } from '../../functions/src/project';
 import {
   callAs,
   createLyrics,
+  createProject,
   createSharedProject,
   expectRefusal,
   listStoredDocuments,
   setStoredDocument,
 } from '../support/functions';
 import { createScriptedLanguageModel } from '../support/languageModel';
+import { createTranslation } from '../support/translation';
 
 async function createSong(texts = ['Kettle on']) {
   const shared = await createSharedProject();
@@ -113,4 +117,17 @@ test('refuses a request past the hourly limit', async () => {
   });
 
   await expectRefusal(callAs(owner, translateLyricsCallable, request), 'rateLimited');
+});
+
+test("a purge deletes only its own project's translations", async () => {
+  const { project, cowriter } = await createSong();
+  const otherProject = await createProject(cowriter);
+  await createTranslation(cowriter.id, project.id, 'es');
+  await createTranslation(cowriter.id, otherProject.id, 'es');
+
+  await purgeProject(createFakeObjectStorage(), project.id);
+
+  expect(await listStoredDocuments(COLLECTIONS.translations(cowriter.id))).toMatchObject([
+    { projectId: otherProject.id },
+  ]);
 });

@@ -4,8 +4,6 @@ import { implementCallable, type CallableFunctions } from '../core';
 import type { LanguageModelDependencies } from '../languageModel';
 import { generateAssistantReply } from './generateAssistantReply';
 
-export { deleteAssistantMessages } from './messageDocuments';
-
 export function createAssistantFunctions({
   languageModel,
   languageModelSecrets,

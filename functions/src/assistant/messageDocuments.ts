@@ -3,7 +3,7 @@ import {
   type AssistantExchange,
   type AssistantMessage,
 } from '@couplet/domain';
-import { getFirestore, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 
 import {
   getCollectionRef,
@@ -82,19 +82,4 @@ export function createExchange(
     transaction.create(getDocumentRef(collection, reply.id), reply);
     return { message, reply };
   });
-}
-
-/** Deletes the conversation of each of `uids` about the project. */
-export async function deleteAssistantMessages(
-  projectId: string,
-  uids: readonly string[]
-): Promise<void> {
-  const snapshots = await Promise.all(
-    uids.map((uid) => queryMessages(uid, projectId).select().get())
-  );
-  const writer = getFirestore().bulkWriter();
-  const deletions = snapshots.flatMap(({ docs }) =>
-    docs.map(({ ref }) => writer.delete(ref))
-  );
-  await Promise.all([...deletions, writer.close()]);
 }

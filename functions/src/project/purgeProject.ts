@@ -1,10 +1,30 @@
 import { COLLECTIONS, getPurgeCutoff } from '@couplet/domain';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { deleteAssistantMessages } from '../assistant';
 import { getCollectionRef, getDocumentRef, readDocument, readDocuments } from '../core';
 import { deleteProjectInvitations } from '../invitations';
 import { removeProjectObjects, type ObjectStorage } from '../media';
+
+/** Deletes the assistant messages and translations that each of `uids` has for the project. */
+async function deleteParticipantDocuments(
+  projectId: string,
+  uids: readonly string[]
+): Promise<void> {
+  const collections = uids.flatMap((uid) => [
+    getCollectionRef(COLLECTIONS.assistantMessages(uid)),
+    getCollectionRef(COLLECTIONS.translations(uid)),
+  ]);
+  const snapshots = await Promise.all(
+    collections.map((collection) =>
+      collection.where('projectId', '==', projectId).select().get()
+    )
+  );
+  const writer = getFirestore().bulkWriter();
+  const deletions = snapshots.flatMap(({ docs }) =>
+    docs.map(({ ref }) => writer.delete(ref))
+  );
+  await Promise.all([...deletions, writer.close()]);
+}
 
 /**
  * Removes a project for good. The project document goes last, so a run that fails midway
@@ -18,7 +38,7 @@ export async function purgeProject(
   const project = await readDocument(projectRef);
 
   await deleteProjectInvitations(projectId);
-  await deleteAssistantMessages(projectId, project?.participantIds ?? []);
+  await deleteParticipantDocuments(projectId, project?.participantIds ?? []);
   await removeProjectObjects(objectStorage, projectId);
   for (const subcollection of await projectRef.listCollections()) {
     await getFirestore().recursiveDelete(subcollection);
