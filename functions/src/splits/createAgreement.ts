@@ -6,6 +6,7 @@ import {
   CREDIT_DETAILS_ID,
   EMPTY_CREDIT_DETAILS,
   type AgreementWriter,
+  type CreditDetails,
   type Project,
   type SplitAgreement,
   type SplitProposal,
@@ -16,6 +17,17 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { getDocumentRef, readDocument } from '../core';
 import { readActiveLyrics } from '../lyrics';
 import { writeVersion } from '../versions';
+
+export async function readCreditDetails(
+  transaction: Transaction,
+  uid: string
+): Promise<CreditDetails> {
+  const setting = await readDocument(
+    getDocumentRef(COLLECTIONS.creditSettings(uid), CREDIT_DETAILS_ID),
+    transaction
+  );
+  return setting?.details ?? EMPTY_CREDIT_DETAILS;
+}
 
 async function readWriter(
   transaction: Transaction,
@@ -29,19 +41,16 @@ async function readWriter(
   if (approval?.decision !== 'approved' || !basisPoints || !participant) {
     throw new Error(`uid ${uid} is not an approving member of proposal ${proposal.id}`);
   }
-  const [profile, setting] = await Promise.all([
+  const [profile, creditDetails] = await Promise.all([
     readDocument(getDocumentRef(COLLECTIONS.profiles, uid), transaction),
-    readDocument(
-      getDocumentRef(COLLECTIONS.creditSettings(uid), CREDIT_DETAILS_ID),
-      transaction
-    ),
+    readCreditDetails(transaction, uid),
   ]);
   return {
     id: uid,
     ...participant,
     memberRole: uid === project.ownerId ? 'owner' : 'cowriter',
     profileRole: profile?.role ?? null,
-    creditDetails: setting?.details ?? EMPTY_CREDIT_DETAILS,
+    creditDetails,
     basisPoints,
     approvedAt: approval.decidedAt,
   };

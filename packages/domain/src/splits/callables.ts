@@ -3,7 +3,7 @@ import { mixed, object, string } from 'yup';
 
 import { defineCallable, idSchema, LIMITS } from '../core';
 import { isValidShare, sumShares, TOTAL_BASIS_POINTS } from './shares';
-import type { SharesByMemberId, SplitProposal } from './types';
+import type { CreditDetailsByMemberId, SharesByMemberId, SplitProposal } from './types';
 
 function isShares(value: unknown): value is SharesByMemberId {
   return isPlainObject(value) && Object.values(value).every(isValidShare);
@@ -42,3 +42,9 @@ export const approveSplitCallable = defineCallable(
   'approveSplit',
   object({ projectId: idSchema, proposalId: idSchema })
 ).returning<SplitProposal>();
+
+/** Every member's current credit details. Refused unless `proposalId` is the agreed split. */
+export const getCreditDetailsCallable = defineCallable(
+  'getCreditDetails',
+  object({ projectId: idSchema, proposalId: idSchema })
+).returning<CreditDetailsByMemberId>();

@@ -7,6 +7,8 @@ import type { CreditDetails } from './creditDetails';
 /** Basis points by uid. */
 export type SharesByMemberId = Record<string, number>;
 
+export type CreditDetailsByMemberId = Record<string, CreditDetails>;
+
 export type SplitApproval =
   { decision: 'pending' } | { decision: 'approved' | 'countered'; decidedAt: number };
 

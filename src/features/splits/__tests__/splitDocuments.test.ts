@@ -71,8 +71,13 @@ function renderSheet({
   content = buildContent(),
   project = PROJECT,
   sections = buildSections('Kettle on'),
+  creditDetails = content.agreement.writers[0].creditDetails,
 } = {}): string {
-  return buildSplitSheet(content, { project, sections }, EXPORTED_AT).body.markup;
+  return buildSplitSheet(
+    content,
+    { project, sections, creditDetails: { owner: creditDetails } },
+    EXPORTED_AT
+  ).body.markup;
 }
 
 describe('buildSplitSheet', () => {
@@ -88,6 +93,18 @@ describe('buildSplitSheet', () => {
     expect(renderSheet({ content })).toMatch(
       /Odile M\. Warrender.*Writes as.*Odile Warren/s
     );
+  });
+
+  test('prints credit details that were added after approval, with a notice', () => {
+    const creditDetails = { ...EMPTY_CREDIT_DETAILS, publisher: 'Tin Roof Songs' };
+
+    expect(renderSheet({ creditDetails })).toMatch(
+      /Tin Roof Songs.*Credit details were updated/s
+    );
+  });
+
+  test('has no notice while the credit details are as approved', () => {
+    expect(renderSheet()).not.toContain('Credit details were updated');
   });
 
   test('has no notice while the lyrics are as approved', () => {

@@ -87,7 +87,7 @@ function SplitsContent({
         )}
         <ListGroup>
           <AuthorshipRow project={project} />
-          {!isAgreed && areCreditDetailsEmpty && (
+          {areCreditDetailsEmpty && (
             <CreditDetailsOffer onPress={() => router.push('/settings/credit-details')} />
           )}
           {!isAgreed && latestProposal && <ExportSplitSheetRow project={project} />}

@@ -2,12 +2,13 @@ import {
   haveLyricsChanged,
   listWrittenLines,
   type AgreementLyrics,
+  type CreditDetailsByMemberId,
   type LyricSection,
   type Project,
   type ProjectDetails,
   type SplitAgreement,
 } from '@couplet/domain';
-import { keyBy, mapValues, pick } from 'es-toolkit';
+import { isEqual, keyBy, mapValues, pick } from 'es-toolkit';
 
 import { listDetailLabels, renderLyricsHtml } from '@/features/project';
 import { i18n } from '@/lib/i18n';
@@ -20,6 +21,13 @@ const t = i18n.getFixedT(null, 'splits');
 export interface AgreementContent {
   agreement: SplitAgreement;
   agreedLyrics: AgreementLyrics;
+}
+
+/** What the server holds at the time of the export. */
+interface CurrentContent {
+  project: Project;
+  sections: LyricSection[];
+  creditDetails: CreditDetailsByMemberId;
 }
 
 /** In UTC, like the approval times, so that every writer's copy shows the same day. */
@@ -81,12 +89,19 @@ function buildPageFields(
   };
 }
 
-/** The agreed shares, with the song's current title, details and lyrics. */
+/** The agreed shares, with the song's current title, details, lyrics and credit details. */
 export function buildSplitSheet(
   { agreement, agreedLyrics }: AgreementContent,
-  { project, sections }: { project: Project; sections: LyricSection[] },
+  { project, sections, creditDetails }: CurrentContent,
   exportedAt: number
 ): PdfDocument {
+  const writers = agreement.writers.map((writer) => ({
+    ...writer,
+    creditDetails: creditDetails[writer.id] ?? writer.creditDetails,
+  }));
+  const creditNotice =
+    !isEqual(writers, agreement.writers) &&
+    html`<p class="note">${t('pdf.creditDetailsChanged')}</p>`;
   const titleNotice =
     project.title !== agreement.title &&
     html`<p class="note">${t('pdf.formerTitle')} “<bdi>${agreement.title}</bdi>”.</p>`;
@@ -98,9 +113,9 @@ export function buildSplitSheet(
   return {
     ...buildPageFields(agreement, project, exportedAt),
     kind: t('pdf.sheetKind'),
-    body: html`${renderWriterTable(agreement.writers)}
+    body: html`${renderWriterTable(writers)}
       <p class="note">${t('pdf.scope')}</p>
-      ${titleNotice}
+      ${creditNotice}${titleNotice}
       <h2>${t('pdf.lyrics')}</h2>
       ${lyricsNotice}
       ${renderLyrics(agreement, { participants: project.participants, sections })}`,

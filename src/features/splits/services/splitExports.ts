@@ -1,11 +1,17 @@
-import { COLLECTIONS, getSplitStatus, type SplitStatus } from '@couplet/domain';
+import {
+  COLLECTIONS,
+  getCreditDetailsCallable,
+  getSplitStatus,
+  type SplitStatus,
+} from '@couplet/domain';
 import { limit, orderBy } from 'firebase/firestore';
 
 import { fetchLyricSections, flushLyrics } from '@/features/lyrics';
-import { fetchDocument, fetchDocuments } from '@/lib/firebase';
+import { callFunction, fetchDocument, fetchDocuments } from '@/lib/firebase';
 import { sharePdf } from '@/lib/pdf';
 import type { Session } from '@/lib/session';
 
+import { flushCreditDetails } from './creditDetails';
 import {
   buildAgreementRecord,
   buildSplitSheet,
@@ -34,7 +40,7 @@ export async function exportSplitSheet(
   session: Session,
   projectId: string
 ): Promise<SplitStatus> {
-  await flushLyrics(session, projectId);
+  await Promise.all([flushLyrics(session, projectId), flushCreditDetails(session)]);
   const [project, [latestProposal], sections] = await Promise.all([
     fetchDocument(session, COLLECTIONS.projects, projectId),
     fetchDocuments(
@@ -50,10 +56,16 @@ export async function exportSplitSheet(
   }
   const status = getSplitStatus(latestProposal);
   if (status === 'agreed' && latestProposal?.agreementId) {
-    const content = await fetchAgreementContent(session, latestProposal.agreementId);
+    const [content, creditDetails] = await Promise.all([
+      fetchAgreementContent(session, latestProposal.agreementId),
+      callFunction(session, getCreditDetailsCallable, {
+        projectId,
+        proposalId: latestProposal.id,
+      }),
+    ]);
     await sharePdf(
       session.dependencies.pdf,
-      buildSplitSheet(content, { project, sections }, Date.now())
+      buildSplitSheet(content, { project, sections, creditDetails }, Date.now())
     );
   }
   return status;
