@@ -1,4 +1,6 @@
+import { LIMITS } from '@couplet/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chunk, range } from 'es-toolkit';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import {
@@ -12,10 +14,14 @@ import { createTranslation } from '../support/translation';
 
 jest.mock('expo-keep-awake');
 
-async function createSong() {
+async function createSong(texts = ['Kettle on']) {
   const user = await createUser();
   const { id: projectId } = await createProject(user);
-  await createLyrics(projectId, user, [{ kind: 'verse', lines: ['Kettle on'] }]);
+  await createLyrics(
+    projectId,
+    user,
+    chunk(texts, 6).map((lines) => ({ kind: 'verse', lines }))
+  );
   return { user, projectId };
 }
 
@@ -53,6 +59,40 @@ test('an Arabic line prints right to left', async () => {
       expect.objectContaining({ html: expect.stringContaining('dir="rtl">الإبريق') })
     )
   );
+});
+
+test('the PDF holds text that was typed just before sharing', async () => {
+  const { user, projectId } = await createSong();
+  await createTranslation(user.id, projectId, 'es');
+  const pdf = createFakePdfExporter();
+  await renderApp({
+    user,
+    path: `/project/${projectId}/translation`,
+    dependencies: { pdf },
+  });
+  const input = await screen.findByLabelText('Spanish, Verse, line 1');
+  fireEvent.changeText(input, 'La tetera');
+  const shareButton = await screen.findByRole('button', { name: 'Share PDF' });
+  fireEvent.changeText(input, 'La tetera al fuego');
+
+  fireEvent.press(shareButton);
+
+  await waitFor(() =>
+    expect(pdf.share).toHaveBeenCalledWith(
+      expect.objectContaining({ html: expect.stringContaining('La tetera al fuego') })
+    )
+  );
+});
+
+test('a 600-line song mounts only its first rows', async () => {
+  const { user, projectId } = await createSong(
+    range(LIMITS.lineCount).map((index) => `Kettle number ${index}`)
+  );
+  await createTranslation(user.id, projectId, 'es');
+
+  await renderApp({ user, path: `/project/${projectId}/translation` });
+
+  expect((await screen.findAllByLabelText(/^Spanish, Verse/)).length).toBeLessThan(50);
 });
 
 test('the reading view keeps the screen awake', async () => {

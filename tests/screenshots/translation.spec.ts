@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
-import { COLLECTIONS } from '@couplet/domain';
+import { COLLECTIONS, LIMITS } from '@couplet/domain';
+import { chunk, range } from 'es-toolkit';
 
 import { getLineInput, pressButton } from '../support/editorPage';
 import {
@@ -8,10 +9,12 @@ import {
   createLyrics,
   createSharedProject,
   expect,
+  goOffline,
   readSharedPdf,
   test,
   updateStoredDocument,
 } from '../support/preview';
+import { createTranslation } from '../support/translation';
 
 async function createSong() {
   const { project, owner, cowriter } = await createSharedProject({
@@ -80,6 +83,32 @@ test('translation', async ({ openApp }) => {
   });
   await expect(page.getByRole('button', { name: 'Keep mine' })).toBeVisible();
   await captureScene(page, 'translation-flagged');
+});
+
+test('translation of the longest song, then offline', async ({ openApp }) => {
+  const { project, owner } = await createSharedProject({ title: 'Kitchen Radio' });
+  const texts = range(LIMITS.lineCount).map((index) => `Kettle number ${index + 1}`);
+  await createLyrics(
+    project.id,
+    owner,
+    chunk(texts, 6).map((lines) => ({ kind: 'verse', lines }))
+  );
+  await createTranslation(owner.id, project.id, 'es');
+  const page = await openApp(owner, `/project/${project.id}/translation`);
+  await pressButton(page, 'Generate');
+  await expect(page.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
+  await getLineInput(page, 'Spanish, Verse 1, line 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getLineInput(page, 'Spanish, Verse 20, line 1')).toBeAttached({
+      timeout: 500,
+    });
+  }).toPass();
+
+  await goOffline(page);
+
+  await expect(page.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
+  await captureScene(page, 'translation-offline');
 });
 
 test('share lyrics', async ({ openApp }) => {

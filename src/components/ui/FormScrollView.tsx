@@ -1,5 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -11,8 +16,8 @@ import { COLORS, SPACING } from '@/constants/theme';
 /** Keeps the hint or error under the focused field visible too. */
 const FIELD_CLEARANCE = SPACING.xxxl;
 
-interface FormScrollViewProps {
-  children: ReactNode;
+/** Takes a scroll view's props, so that it can be a list's `renderScrollComponent`. */
+interface FormScrollViewProps extends Omit<ScrollViewProps, 'contentContainerStyle'> {
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */
   footer?: ReactNode;
   /** The height to keep visible under the focused field, such as for a submit button. */
@@ -26,6 +31,7 @@ export function FormScrollView({
   footer,
   fieldClearance = FIELD_CLEARANCE,
   contentStyle,
+  ...scrollViewProps
 }: FormScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -33,6 +39,7 @@ export function FormScrollView({
   return (
     <>
       <KeyboardAwareScrollView
+        {...scrollViewProps}
         bottomOffset={footerHeightAboveKeyboard + fieldClearance}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -1,10 +1,10 @@
 import type { LanguageTag } from '@couplet/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, ListGroup, ListRow } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { COLORS, SPACING } from '@/constants/theme';
 
 import type { Generation } from '../hooks/useGeneration';
 import { getLanguageName } from '../services/languageLabels';
@@ -60,8 +60,12 @@ export function GenerationProgress({
   }
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" style={styles.container}>
       <ListGroup>{languages.map(renderRow)}</ListGroup>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: SPACING.lg },
+});

@@ -9,7 +9,8 @@ import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 const INPUT_PADDING = 11;
 
 export interface LineActions {
-  saveText: (lineId: string, sourceHash: number, text: string) => void;
+  changeText: (lineId: string, sourceHash: number, text: string) => void;
+  saveChanges: () => void;
   translateAgain: (lineId: string) => void;
 }
 
@@ -21,7 +22,7 @@ interface TranslatedLineRowProps extends LinePair {
   actions: LineActions;
 }
 
-/** Takes primitives and stable `actions`, so that a keystroke re-renders no other row. */
+/** Takes primitives and stable `actions`, so that a save re-renders no other row. */
 export const TranslatedLineRow = memo(function TranslatedLineRow(
   props: TranslatedLineRowProps
 ): ReactElement {
@@ -35,10 +36,21 @@ export const TranslatedLineRow = memo(function TranslatedLineRow(
 
   function handleChangeText(newText: string): void {
     setTypedText(newText);
-    actions.saveText(id, sourceHash, newText);
+    actions.changeText(id, sourceHash, newText);
+  }
+
+  function translateAgain(): void {
+    setTypedText(null);
+    actions.translateAgain(id);
+  }
+
+  function keepEdit(): void {
+    actions.changeText(id, sourceHash, typedText ?? text);
+    actions.saveChanges();
   }
 
   function handleBlur(): void {
+    actions.saveChanges();
     setIsFocused(false);
     if (!isTooLong) {
       setTypedText(null);
@@ -91,13 +103,13 @@ export const TranslatedLineRow = memo(function TranslatedLineRow(
             size="small"
             variant="secondary"
             label={t('line.keep')}
-            onPress={() => actions.saveText(id, sourceHash, text)}
+            onPress={keepEdit}
           />
           <Button
             size="small"
             variant="secondary"
             label={t('line.translateAgain')}
-            onPress={() => actions.translateAgain(id)}
+            onPress={translateAgain}
           />
         </View>
       )}
@@ -106,7 +118,7 @@ export const TranslatedLineRow = memo(function TranslatedLineRow(
 });
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
+  container: { gap: SPACING.xs, paddingTop: SPACING.xs + 2 },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   source: { width: '42%', paddingVertical: INPUT_PADDING + 1 },
   input: {

@@ -10,10 +10,15 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, FormScrollView } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
+import { usePdfSharing } from '@/features/sharing';
+import { useSession } from '@/lib/session';
 
+import { useEditBuffer } from '../hooks/useEditBuffer';
 import { useGeneration } from '../hooks/useGeneration';
 import { buildPreview } from '../services/previews';
+import { readLines } from '../services/translationCommands';
+import { buildTranslationPdf } from '../services/translationPdf';
 import { GenerationProgress } from './GenerationProgress';
 import { LanguageBar } from './LanguageBar';
 import { LanguageSheet } from './LanguageSheet';
@@ -32,10 +37,13 @@ export function TranslationEditor({
   translations,
 }: TranslationEditorProps): ReactElement {
   const { t } = useTranslation('translation');
+  const session = useSession();
+  const { shareDocument, isSharing } = usePdfSharing();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [activeLanguage, setActiveLanguage] = useState<LanguageTag>();
   const sourceSections = useMemo(() => buildSourceSections(lyrics), [lyrics]);
   const generation = useGeneration(project.id, sourceSections);
+  const editBuffer = useEditBuffer(project.id, sourceSections);
 
   const previews = translations.map((translation) =>
     buildPreview(sourceSections, translation)
@@ -43,6 +51,18 @@ export function TranslationEditor({
   const languages = previews.map(({ language }) => language);
   const activePreview =
     previews.find(({ language }) => language === activeLanguage) ?? previews.at(0);
+
+  /** Reads the lines again, because `previews` lacks the buffered edits. */
+  function shareLanguages(sharedLanguages: LanguageTag[]): void {
+    editBuffer.flush();
+    const currentPreviews = sharedLanguages.map((language) =>
+      buildPreview(sourceSections, {
+        language,
+        lines: readLines(session, { projectId: project.id, language }),
+      })
+    );
+    shareDocument(buildTranslationPdf(project, lyrics, currentPreviews));
+  }
 
   return (
     <>
@@ -54,25 +74,22 @@ export function TranslationEditor({
             onActivate={setActiveLanguage}
             onChangeLanguages={() => setIsSheetOpen(true)}
           />
-          <FormScrollView
+          <TranslatedSections
+            projectId={project.id}
+            sourceSections={sourceSections}
+            preview={activePreview}
+            editBuffer={editBuffer}
+            header={<GenerationProgress previews={previews} generation={generation} />}
             footer={
               <TranslationFooter
-                project={project}
-                lyrics={lyrics}
                 previews={previews}
                 generation={generation}
+                isSharing={isSharing}
+                onShare={shareLanguages}
               />
             }
-          >
-            <GenerationProgress previews={previews} generation={generation} />
-            <TranslatedSections
-              key={activePreview.language}
-              projectId={project.id}
-              sourceSections={sourceSections}
-              preview={activePreview}
-              onGenerate={generation.generate}
-            />
-          </FormScrollView>
+            onGenerate={generation.generate}
+          />
         </>
       ) : (
         <EmptyState

@@ -1,4 +1,4 @@
-import type { LyricSection, Project } from '@couplet/domain';
+import type { LanguageTag } from '@couplet/domain';
 import { partition } from 'es-toolkit';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -7,19 +7,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { usePdfSharing } from '@/features/sharing';
 import { useIsOnline } from '@/lib/session';
 
 import type { Generation } from '../hooks/useGeneration';
 import { getLanguageName } from '../services/languageLabels';
 import type { TranslationPreview } from '../services/previews';
-import { buildTranslationPdf } from '../services/translationPdf';
 
 interface TranslationFooterProps {
-  project: Project;
-  lyrics: LyricSection[];
   previews: TranslationPreview[];
   generation: Generation;
+  isSharing: boolean;
+  onShare: (languages: LanguageTag[]) => void;
 }
 
 function joinLanguageNames(previews: TranslationPreview[]): string {
@@ -28,14 +26,13 @@ function joinLanguageNames(previews: TranslationPreview[]): string {
 
 /** The PDF holds the complete languages, so a failed one does not hold back the others. */
 export function TranslationFooter({
-  project,
-  lyrics,
   previews,
   generation: { stateByLanguage, generate },
+  isSharing,
+  onShare,
 }: TranslationFooterProps): ReactElement {
   const { t } = useTranslation('translation');
   const isOnline = useIsOnline();
-  const { shareDocument, isSharing } = usePdfSharing();
   const [incomplete, complete] = partition(
     previews,
     (preview) => preview.pendingLineCount > 0
@@ -45,14 +42,14 @@ export function TranslationFooter({
     .filter((language) => stateByLanguage[language]?.status !== 'running');
 
   function getHint(): string {
+    if (!isOnline) {
+      return t('footer.offlineHint');
+    }
     if (incomplete.length === 0) {
       const flagged = previews.filter(({ hasOutdatedEdits }) => hasOutdatedEdits);
       return flagged.length > 0
         ? t('footer.reviewHint', { languages: joinLanguageNames(flagged) })
         : t('footer.editHint');
-    }
-    if (!isOnline) {
-      return t('footer.offlineHint');
     }
     // The progress rows, which give the cause, can be scrolled out of view.
     const failed = incomplete.filter(
@@ -78,8 +75,9 @@ export function TranslationFooter({
             variant={incomplete.length === 0 ? 'primary' : 'secondary'}
             label={t('footer.share')}
             isLoading={isSharing}
+            isDisabled={!isOnline}
             style={styles.button}
-            onPress={() => shareDocument(buildTranslationPdf(project, lyrics, complete))}
+            onPress={() => onShare(complete.map(({ language }) => language))}
           />
         )}
         {incomplete.length > 0 && (

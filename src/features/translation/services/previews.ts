@@ -17,7 +17,7 @@ export interface TranslationPreview {
 
 export function buildPreview(
   sourceSections: readonly SourceSection[],
-  { language, lines }: Translation
+  { language, lines }: Pick<Translation, 'language' | 'lines'>
 ): TranslationPreview {
   const sections = buildTranslatedSections(sourceSections, lines);
   return {

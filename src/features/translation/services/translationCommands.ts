@@ -19,7 +19,7 @@ import { changeTranslationMutation, readTranslations } from './translationDocume
 /** Longer than the function's timeout, so that the server's answer arrives first. */
 const REQUEST_TIMEOUT_MS = TRANSLATION_TIMEOUT_MS + 60_000;
 
-function readLines(
+export function readLines(
   session: Session,
   { projectId, language }: TranslationKey
 ): TranslatedLineById {

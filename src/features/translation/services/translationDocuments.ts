@@ -5,7 +5,6 @@ import {
   type Translation,
   type TranslationChange,
 } from '@couplet/domain';
-import { delay } from 'es-toolkit';
 import { runTransaction, where } from 'firebase/firestore';
 
 import { assertSignedIn, getDocumentRef } from '@/lib/firebase';
@@ -17,9 +16,6 @@ import {
 } from '@/lib/queries';
 import type { Session, SessionMutation } from '@/lib/session';
 import { selectPayloads } from '@/lib/sync';
-
-/** Keystrokes coalesce in the queue during this pause, which bounds the write rate. */
-const EDIT_INTERVAL_MS = 800;
 
 export function defineTranslationsQuery(
   uid: string,
@@ -56,9 +52,6 @@ export const changeTranslationMutation: SessionMutation<TranslationChange> = {
       : null,
   getUserText: (change) => (change.type === 'edit' ? change.line.text : ''),
   send: async (session, change) => {
-    if (change.type === 'edit') {
-      await delay(EDIT_INTERVAL_MS);
-    }
     await assertSignedIn(session);
     const translation = await commitChange(session, change);
     const query = defineTranslationsQuery(session.uid, change.projectId);
