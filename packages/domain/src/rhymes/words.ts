@@ -6,8 +6,8 @@ export interface WordRange {
 }
 
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’‘ʼ]\p{L}+)*['’]?/gu;
-const LEADING_PUNCTUATION = /^[\s,.;:!?)\]”…]/;
-const OPENING_ENDING = /(?:^|[\s([“-])$/;
+const LEADING_PUNCTUATION = /^[\s,.;:!?)\]”…]|^"(?!\p{L})/u;
+const OPENING_ENDING = /(?:^|[\s([“-])$|(?:^|\s)"$/;
 
 /** Lower case, without accents, and with the ASCII apostrophe that the dictionary uses. */
 export function normalizeSpelling(text: string): string {

@@ -19,6 +19,8 @@ test.each([
   ['one light', 4, 'one spark light', 9],
   ['little light', 3, 'little spark light', 12],
   ['and a, oh', 5, 'and a spark, oh', 11],
+  ['say "', 5, 'say "spark', 10],
+  ['say "one"', 8, 'say "one spark"', 14],
 ])('inserts a word into "%s" at %i', (text, offset, expectedText, expectedOffset) => {
   expect(insertWord(text, offset, 'spark')).toEqual({
     text: expectedText,

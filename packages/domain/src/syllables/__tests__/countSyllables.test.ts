@@ -18,6 +18,8 @@ test.each([
   ['rose’s', 2],
   ['’cause', 1],
   ['ain’t', 1],
+  ['o’er', 1],
+  ['c’mon', 2],
 ])('counts the contraction %s as %i', (word, expected) => {
   expect(countSyllables(word)).toBe(expected);
 });
