@@ -70,7 +70,7 @@ export async function startDevBackend(
   });
 
   if (!isSeeded) {
-    console.log('Adding the sample studio…');
+    console.log('Adding the sample data…');
     await runProcess(context, {
       command: process.execPath,
       args: ['--import=tsx', 'dev/seed/index.ts'],

@@ -5,10 +5,10 @@ import { generateAssistantReplyCallable } from '@couplet/domain';
 import { createCallAs } from '../backend';
 import { createFakeLanguageModel } from '../fakes/languageModel/createFakeLanguageModel';
 import { createDevFunctions } from '../functions/createDevFunctions';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 /** Uses the fake even when a model is connected, so that seeding needs no network. */
-export async function seedAssistant({ writers, songs }: Studio): Promise<void> {
+export async function seedAssistant({ writers, songs }: SeedData): Promise<void> {
   const callAs = createCallAs(
     createDevFunctions({ languageModel: createFakeLanguageModel() })
   );

@@ -1,13 +1,13 @@
 import type { Project } from '@couplet/domain';
 
 import { createFolder, createProject, getTimeDaysAgo } from '../backend';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 function buildTimes(ageDays: number): Pick<Project, 'createdAt' | 'updatedAt'> {
   return { createdAt: getTimeDaysAgo(ageDays), updatedAt: getTimeDaysAgo(ageDays) };
 }
 
-export async function seedCatalog({ writers: { tess, wren } }: Studio): Promise<void> {
+export async function seedCatalog({ writers: { tess, wren } }: SeedData): Promise<void> {
   const springEp = await createFolder(tess, 'Spring EP', {
     projects: [
       await createProject(tess, {

@@ -1,10 +1,10 @@
 import { inviteByHandleCallable, inviteProfileCallable } from '@couplet/domain';
 
 import { callAs } from '../backend';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 /** Tess has one invitation to answer, and has sent one to a listed and one to an unlisted writer. */
-export async function seedCollaboration({ writers, songs }: Studio): Promise<void> {
+export async function seedCollaboration({ writers, songs }: SeedData): Promise<void> {
   const { tess, soren, amara, dov } = writers;
   await callAs(soren, inviteProfileCallable, {
     projectId: songs.slowWeather.id,

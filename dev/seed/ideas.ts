@@ -10,12 +10,12 @@ import {
 
 import { buildSeededAudio, setStoredDocument } from '../backend';
 import { SEEDED_HUM_ID, SEEDED_RIFF_ID } from '../media/seededMedia';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 const HOUR_MS = 60 * 60 * 1000;
 
 /** Stores an audio idea as it is after its upload. */
-export async function storeAudioIdea(
+async function storeAudioIdea(
   owner: Profile,
   file: MediaFile,
   createdAt: number = Date.now()
@@ -73,6 +73,6 @@ export async function fillIdeas(
   }
 }
 
-export function seedIdeas({ writers, songs }: Studio): Promise<void> {
+export function seedIdeas({ writers, songs }: SeedData): Promise<void> {
   return fillIdeas(writers.tess, songs.lastFerry.id);
 }

@@ -5,11 +5,11 @@ import { seedIdeas } from './ideas';
 import { seedLyrics } from './lyrics';
 import { seedMoodBoard } from './moodboard';
 import { seedSplits } from './splits';
-import { createStudio, type Studio } from './studio';
+import { createSeedData, type SeedData } from './seedData';
 import { seedTranslation } from './translation';
 import { seedVersionsAndNotes } from './versions';
 
-type SeedStep = (studio: Studio) => Promise<void>;
+type SeedStep = (seedData: SeedData) => Promise<void>;
 
 /** One step per feature. They run in this order, so a step can use the data of earlier ones. */
 const SEED_STEPS: SeedStep[] = [
@@ -25,9 +25,9 @@ const SEED_STEPS: SeedStep[] = [
 ];
 
 async function seedEmulators(): Promise<void> {
-  const studio = await createStudio();
+  const seedData = await createSeedData();
   for (const runStep of SEED_STEPS) {
-    await runStep(studio);
+    await runStep(seedData);
   }
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { applyLyricEditsCallable, type Line, type LineContent } from '@couplet/domain';
 
 import { callAs, createLyrics, type SectionFixture, type TestUser } from '../backend';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 /** Goes through the callable, so that the line gets its history and credit. */
 async function editLine(
@@ -25,7 +25,7 @@ async function editLine(
   });
 }
 
-async function seedPorchLight({ writers, songs }: Studio): Promise<void> {
+async function seedPorchLight({ writers, songs }: SeedData): Promise<void> {
   const { tess, idris, lucia } = writers;
   const projectId = songs.porchLight.id;
   const rewrittenText = 'The dog still listens for your truck';
@@ -75,10 +75,10 @@ async function seedPorchLight({ writers, songs }: Studio): Promise<void> {
   await editLine(tess, { projectId, lines }, deletedText, { isDeleted: true });
 }
 
-export async function seedLyrics(studio: Studio): Promise<void> {
-  const { tess, idris, wren, soren } = studio.writers;
-  const { lastFerry, saltAndNeon, slowWeather } = studio.songs;
-  await seedPorchLight(studio);
+export async function seedLyrics(seedData: SeedData): Promise<void> {
+  const { tess, idris, wren, soren } = seedData.writers;
+  const { lastFerry, saltAndNeon, slowWeather } = seedData.songs;
+  await seedPorchLight(seedData);
   await createLyrics(lastFerry.id, tess, [
     {
       kind: 'verse',

@@ -9,7 +9,7 @@ import {
 
 import { buildSeededAudio, callAs, storeUploadedAsset } from '../backend';
 import { SEEDED_CLIP_ID, SEEDED_IMAGE_ID, SEEDED_TRACK_ID } from '../media/seededMedia';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 const SEEDED_IMAGE: MediaFile = {
   id: SEEDED_IMAGE_ID,
@@ -77,6 +77,6 @@ export async function fillMoodBoard(
   }
 }
 
-export function seedMoodBoard({ writers, songs }: Studio): Promise<void> {
+export function seedMoodBoard({ writers, songs }: SeedData): Promise<void> {
   return fillMoodBoard(songs.porchLight.id, writers.tess, writers.idris);
 }

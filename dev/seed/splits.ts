@@ -4,10 +4,10 @@ import {
   approveSplitAs,
   storeCreditDetails,
 } from '../backend';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 /** Salt and Neon is agreed. Porch Light has a counter-proposal that waits only for Tess. */
-export async function seedSplits({ writers, songs }: Studio): Promise<void> {
+export async function seedSplits({ writers, songs }: SeedData): Promise<void> {
   const { tess, idris, lucia } = writers;
   await storeCreditDetails(tess, {
     proName: 'BMI',

@@ -7,7 +7,7 @@ import {
 
 import { readLyricSections } from '../../functions/src/lyrics';
 import { setStoredDocument } from '../backend';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
 const SPANISH_BY_SOURCE_TEXT: Record<string, string> = {
   'So I leave the porch light on': 'Y dejo la luz del porche encendida',
@@ -17,7 +17,7 @@ const SPANISH_BY_SOURCE_TEXT: Record<string, string> = {
 };
 
 /** The chorus is translated by hand, and Generate fills in the other lines. */
-export async function seedTranslation({ writers, songs }: Studio): Promise<void> {
+export async function seedTranslation({ writers, songs }: SeedData): Promise<void> {
   const key = { projectId: songs.porchLight.id, language: 'es' } as const;
   const editedLines = buildSourceSections(await readLyricSections(key.projectId))
     .flatMap(({ lines }) => lines)

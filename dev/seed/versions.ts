@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { COLLECTIONS, saveVersionCallable } from '@couplet/domain';
 
 import { callAs, setStoredDocument } from '../backend';
-import type { Studio } from './studio';
+import type { SeedData } from './seedData';
 
-export async function seedVersionsAndNotes({ writers, songs }: Studio): Promise<void> {
+export async function seedVersionsAndNotes({ writers, songs }: SeedData): Promise<void> {
   const { id: projectId, title } = songs.porchLight;
   await callAs(writers.idris, saveVersionCallable, {
     projectId,

@@ -1,6 +1,6 @@
 import type { ProfileFields } from '@couplet/domain';
 
-/** The studio's profiles. The first is the main test login. */
+/** The sample profiles. The first is the main test login. */
 export const WRITER_PROFILES = {
   tess: {
     displayName: 'Tess Marlowe',

@@ -2,7 +2,8 @@ import { buildTextIdea, COLLECTIONS } from '@couplet/domain';
 import type { Page } from '@playwright/test';
 
 import { synthesizeMelody } from '../../dev/media/synthesizeAudio';
-import { pickFile, pressButton } from '../support/moodboardPage';
+import { getLineInput, pressButton } from '../support/editorPage';
+import { pickFile } from '../support/moodboardPage';
 import {
   createLyrics,
   createProject,
@@ -19,10 +20,6 @@ import {
 
 function getLyricInput(page: Page) {
   return page.getByRole('textbox', { name: 'Lyric', exact: true });
-}
-
-function getLineInput(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 async function waitForRecordedAudio(page: Page): Promise<void> {

@@ -4,12 +4,8 @@ import { LIMITS } from '@couplet/domain';
 
 import { synthesizeMelody } from '../../dev/media/synthesizeAudio';
 import { fillMoodBoard } from '../../dev/seed/moodboard';
-import {
-  chooseAddAction,
-  getAudioTabPath,
-  pickFile,
-  pressButton,
-} from '../support/moodboardPage';
+import { pressButton } from '../support/editorPage';
+import { chooseAddAction, getAudioTabPath, pickFile } from '../support/moodboardPage';
 import {
   createSharedProject,
   expect,

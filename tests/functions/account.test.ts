@@ -4,7 +4,6 @@ import {
   deleteAccountCallable,
   leaveProjectCallable,
   saveProfileCallable,
-  type Project,
 } from '@couplet/domain';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -23,13 +22,10 @@ import {
   type Caller,
 } from '../support/functions';
 import { inviteUser } from '../support/invitations';
+import { reloadProject } from '../support/splits';
 
 function deleteAccount(caller: Caller | null): Promise<null> {
   return callAs(caller, deleteAccountCallable, {});
-}
-
-function reloadProject({ id }: Project): Promise<Project | undefined> {
-  return getStoredDocument(COLLECTIONS.projects, id);
 }
 
 afterEach(() => jest.restoreAllMocks());

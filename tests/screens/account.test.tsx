@@ -9,22 +9,19 @@ import {
   createUniqueId,
   createUser,
   getStoredDocument,
+  pressButton,
   renderApp,
   type TestAccount,
 } from '../support/screens';
 
-async function press(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function type(label: string, text: string): Promise<void> {
+async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function signIn({ email, password }: TestAccount): Promise<void> {
-  await type('Email', email);
-  await type('Password', password);
-  await press('Sign in');
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 /** Calls the app's link listeners, as the system does for a running app. */
@@ -117,9 +114,9 @@ test('an account without a profile is deleted from Profile setup', async () => {
   const account = await createAccount();
   await renderApp({ user: account });
 
-  await press('Delete account');
-  await type('Password', account.password);
-  await press('Delete my account');
+  await pressButton('Delete account');
+  await fillField('Password', account.password);
+  await pressButton('Delete my account');
 
   expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
 });
@@ -128,9 +125,9 @@ test('a taken handle is reported at its field', async () => {
   const [account, otherUser] = await Promise.all([createAccount(), createUser()]);
   await renderApp({ user: account });
 
-  await type('Display name', 'Zoë Sørensen');
-  await type('Handle', `@${otherUser.handle}`);
-  await press('Save profile');
+  await fillField('Display name', 'Zoë Sørensen');
+  await fillField('Handle', `@${otherUser.handle}`);
+  await pressButton('Save profile');
 
   expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
 });
@@ -141,13 +138,13 @@ test('a Google account is deleted after signing in with Google again', async () 
     path: '/settings/delete-account',
     dependencies: { socialSignIn },
   });
-  await press('Continue with Google');
+  await pressButton('Continue with Google');
   expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Robin Vale');
   const handle = createUniqueId();
-  await type('Handle', handle);
-  await press('Save profile');
+  await fillField('Handle', handle);
+  await pressButton('Save profile');
 
-  await press('Delete my account');
+  await pressButton('Delete my account');
 
   await waitFor(() => expect(firebase.auth.currentUser).toBeNull());
   expect(await getStoredDocument(COLLECTIONS.handles, handle)).toBeUndefined();

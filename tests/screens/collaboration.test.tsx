@@ -8,12 +8,9 @@ import {
   createUniqueId,
   createUser,
   getStoredDocument,
+  pressButton,
   renderApp,
 } from '../support/screens';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('the owner removes a co-writer', async () => {
   const { project, owner, cowriter } = await createSharedProject();

@@ -1,11 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { audioDevice } from '../support/jest/expoAudioMock';
-import { createProject, createUser, renderApp } from '../support/screens';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { createProject, createUser, pressButton, renderApp } from '../support/screens';
 
 async function renderAudioTab() {
   const user = await createUser();

@@ -13,6 +13,7 @@ import {
   createLyrics,
   createSharedProject,
   proposeSplitAs,
+  pressButton,
   renderApp,
 } from '../support/screens';
 
@@ -29,10 +30,6 @@ function writeCacheFile(name: string, content: string): string {
   return file.uri;
 }
 
-async function press(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 test('approving plays a haptic and agrees the split', async () => {
@@ -40,8 +37,8 @@ test('approving plays a haptic and agrees the split', async () => {
   await proposeSplitAs(owner, project);
   await renderApp({ user: cowriter, path: `/project/${project.id}/splits` });
 
-  await press('Approve my 50.00%');
-  await press('Approve');
+  await pressButton('Approve my 50.00%');
+  await pressButton('Approve');
 
   expect(await screen.findByText('Agreed by everyone')).toBeOnTheScreen();
   await waitFor(() =>

@@ -79,7 +79,8 @@ test('empty catalog', async ({ openApp }) => {
 
 test('catalog, folders and search', async ({ openApp }) => {
   const page = await openApp(await createFullCatalog());
-  const goBack = () => page.getByRole('button', { name: 'Back', exact: true }).click();
+  const navigateBack = () =>
+    page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(getCatalogRow(page, 'Porch Light')).toBeVisible();
   await captureScene(page, 'catalog');
 
@@ -98,17 +99,17 @@ test('catalog, folders and search', async ({ openApp }) => {
   await getCatalogRow(page, 'B-sides').click();
   await expect(page.getByText('Nothing in here yet')).toBeVisible();
   await captureScene(page, 'catalog-folder-empty');
-  await goBack();
-  await goBack();
+  await navigateBack();
+  await navigateBack();
 
   await page.getByRole('button', { name: 'Recently deleted' }).click();
   await expect(page.getByText('Paper Lanterns')).toBeVisible();
   await captureScene(page, 'catalog-recently-deleted');
-  await goBack();
+  await navigateBack();
 
   await getCatalogRow(page, 'Porch Light').click();
   await expect(page.getByRole('textbox')).toBeVisible();
-  await goBack();
+  await navigateBack();
   await page.getByRole('button', { name: 'Search your catalog' }).click();
   await expect(page.getByText('One word is enough')).toBeVisible();
   await captureScene(page, 'catalog-search-prompt');

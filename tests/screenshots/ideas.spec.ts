@@ -1,5 +1,5 @@
 import { fillIdeas } from '../../dev/seed/ideas';
-import { pressButton } from '../support/moodboardPage';
+import { pressButton } from '../support/editorPage';
 import {
   captureScene,
   createProject,

@@ -2,7 +2,8 @@ import { createMediaAssetCallable, setMainTrackCallable } from '@couplet/domain'
 
 import { fillMoodBoard } from '../../dev/seed/moodboard';
 import { buildMediaFile } from '../support/buildMediaFile';
-import { chooseAddAction, getAudioTabPath, pressButton } from '../support/moodboardPage';
+import { pressButton } from '../support/editorPage';
+import { chooseAddAction, getAudioTabPath } from '../support/moodboardPage';
 import {
   callAs,
   captureScene,

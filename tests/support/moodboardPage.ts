@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './editorPage';
+
 interface PickedFile {
   name: string;
   mimeType: string;
@@ -8,10 +10,6 @@ interface PickedFile {
 
 export function getAudioTabPath(projectId: string): string {
   return `/project/${projectId}?tab=audio`;
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseAddAction(page: Page, name: string): Promise<void> {

@@ -9,7 +9,7 @@ export { TrackPlayer } from './components/TrackPlayer';
 export { usePrivateAssets, useSharedAssets } from './hooks/useAssets';
 export { useImageUri } from './hooks/useLocalCopy';
 export { useMediaPicker, type MediaPicker } from './hooks/useMediaPicker';
-export { usePausePlaybackOnUnmount, usePlayback } from './hooks/usePlayback';
+export { usePausePlaybackOnUnmount } from './hooks/usePlayback';
 export { useRecorder, useRecordingRecovery } from './hooks/useRecorder';
 export { readPrivateAsset } from './services/assetCollections';
 export { removeAllLocalMedia } from './services/localMedia';

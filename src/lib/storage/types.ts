@@ -1,5 +1,5 @@
 /** The Web Storage interface, which libraries that serialize their own values expect. */
-export interface StringStorage {
+interface StringStorage {
   getItem: (key: string) => string | null;
   setItem: (key: string, value: string) => void;
   removeItem: (key: string) => void;

@@ -26,7 +26,11 @@ function buildSections(textsBySection: string[][]): LyricSection[] {
   }));
 }
 
-function translate(model: LanguageModel, textsBySection: string[][], lineIds?: string[]) {
+function translateTexts(
+  model: LanguageModel,
+  textsBySection: string[][],
+  lineIds?: string[]
+) {
   const sections = buildSections(textsBySection);
   const allLineIds = sections.flatMap(({ lines }) => lines.map(({ id }) => id));
   return translateSong(model, {
@@ -43,7 +47,7 @@ function getPrompt({ messages }: CompletionRequest): TranslationPrompt {
 async function listChunkSizes(textsBySection: string[][]) {
   const model = createFakeLanguageModel();
   const generateText = jest.spyOn(model, 'generateText');
-  await translate(model, textsBySection);
+  await translateTexts(model, textsBySection);
   return generateText.mock.calls.map(
     ([request]) => Object.keys(getPrompt(request).lines).length
   );
@@ -56,7 +60,7 @@ function buildTexts(prefix: string, lineCount: number) {
 test('requests only the given lines, with the whole song as context', async () => {
   const model = createScriptedLanguageModel('{"lines":{"1":"Sol"}}');
 
-  const lines = await translate(model, [['Rain', 'Sun']], ['0-1']);
+  const lines = await translateTexts(model, [['Rain', 'Sun']], ['0-1']);
 
   expect(Object.keys(lines)).toEqual(['0-1']);
   expect(getPrompt(model.requests[0])).toEqual({
@@ -69,7 +73,7 @@ test('requests only the given lines, with the whole song as context', async () =
 test('translates repeated lines alike', async () => {
   const model = createScriptedLanguageModel('{"lines":{"1":"Lluvia"}}');
 
-  const lines = await translate(model, [['Rain'], ['Rain ']]);
+  const lines = await translateTexts(model, [['Rain'], ['Rain ']]);
 
   expect(lines).toMatchObject({ '0-0': { text: 'Lluvia' }, '1-0': { text: 'Lluvia' } });
 });
@@ -87,7 +91,9 @@ test('splits a section of long lines', async () => {
 test('accepts JSON in a code fence', async () => {
   const model = createScriptedLanguageModel('```json\n{"lines":{"1":" Lluvia "}}\n```');
 
-  expect(await translate(model, [['Rain']])).toMatchObject({ '0-0': { text: 'Lluvia' } });
+  expect(await translateTexts(model, [['Rain']])).toMatchObject({
+    '0-0': { text: 'Lluvia' },
+  });
 });
 
 test.each([
@@ -98,7 +104,7 @@ test.each([
   ['a value that is not text', '{"lines":{"1":["Lluvia"]}}'],
   ['a line past the limit', JSON.stringify({ lines: { 1: 'a'.repeat(451) } })],
 ])('rejects output with %s', async (_description, output) => {
-  const result = translate(createScriptedLanguageModel(output), [['Rain']]);
+  const result = translateTexts(createScriptedLanguageModel(output), [['Rain']]);
 
   await expect(result).rejects.toMatchObject({ failure: 'invalidResponse' });
 });
@@ -106,7 +112,9 @@ test.each([
 test('retries invalid output', async () => {
   const model = createScriptedLanguageModel('{"lines":{}}', '{"lines":{"1":"Lluvia"}}');
 
-  expect(await translate(model, [['Rain']])).toMatchObject({ '0-0': { text: 'Lluvia' } });
+  expect(await translateTexts(model, [['Rain']])).toMatchObject({
+    '0-0': { text: 'Lluvia' },
+  });
 });
 
 test('does not retry an outage', async () => {
@@ -114,6 +122,6 @@ test('does not retry an outage', async () => {
     new LanguageModelError('unavailable', 'HTTP 503')
   );
 
-  await expect(translate(model, [['Rain']])).rejects.toThrow('HTTP 503');
+  await expect(translateTexts(model, [['Rain']])).rejects.toThrow('HTTP 503');
   expect(model.requests).toHaveLength(1);
 });

@@ -27,7 +27,7 @@ const ACTION_BY_MODE = {
   resetPassword: { schema: resetPasswordSchema, submit: sendPasswordReset },
 };
 
-export type AuthMode = keyof typeof ACTION_BY_MODE;
+type AuthMode = keyof typeof ACTION_BY_MODE;
 
 export interface AuthForm {
   mode: AuthMode;

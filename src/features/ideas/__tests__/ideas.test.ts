@@ -23,7 +23,7 @@ import {
 
 const OWNER = { id: randomUUID(), displayName: 'Odile' } as Profile;
 
-function createOfflineSession(uid?: string): Session {
+function createIdeaSession(uid?: string): Session {
   return createMediaSession(uid, [
     ideaCollection.mutation,
     createProjectMutation,
@@ -40,14 +40,14 @@ function listQueuedProjects({ mutationQueue }: Session) {
 }
 
 test('an idea saved offline survives a restart', () => {
-  const session = createOfflineSession();
+  const session = createIdeaSession();
   const idea = createTextIdea(session, 'Salt the steps');
 
-  expect(readIdea(createOfflineSession(session.uid), idea.id)).toEqual(idea);
+  expect(readIdea(createIdeaSession(session.uid), idea.id)).toEqual(idea);
 });
 
 test('a recording that is recovered again leaves its idea unchanged', () => {
-  const session = createOfflineSession();
+  const session = createIdeaSession();
   const file = buildMediaFile();
   saveIdea(session, { ...createAudioIdea(session, file), title: 'Renamed' });
 
@@ -58,7 +58,7 @@ test('a recording that is recovered again leaves its idea unchanged', () => {
 
 describe('convertIdea', () => {
   test('copies the text into the lyrics, without its headings', async () => {
-    const session = createOfflineSession();
+    const session = createIdeaSession();
     const idea = createTextIdea(session, 'Chorus:\nRadio on\n\nStatic rain');
 
     await convertIdea(session, OWNER, idea.id);
@@ -69,7 +69,7 @@ describe('convertIdea', () => {
   });
 
   test('creates one project for two concurrent calls', async () => {
-    const session = createOfflineSession();
+    const session = createIdeaSession();
     const idea = createAudioIdea(session, buildMediaFile());
 
     const results = await Promise.all([
@@ -84,7 +84,7 @@ describe('convertIdea', () => {
   });
 
   test('creates no project from a text over the line limit', async () => {
-    const session = createOfflineSession();
+    const session = createIdeaSession();
     const idea = createTextIdea(session, 'la\n'.repeat(LIMITS.lineCount + 1));
 
     const result = await convertIdea(session, OWNER, idea.id);
@@ -96,7 +96,7 @@ describe('convertIdea', () => {
 
 describe('purgeExpiredIdeas', () => {
   async function purgeAfter(elapsedMs: number) {
-    const session = createOfflineSession();
+    const session = createIdeaSession();
     const file = buildMediaFile();
     saveIdea(session, { ...createAudioIdea(session, file), deletedAt: 0 });
     await purgeExpiredIdeas(session, elapsedMs);

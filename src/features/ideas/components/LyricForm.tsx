@@ -39,14 +39,14 @@ export function LyricForm({
     setText(changedText);
   }
 
-  function submit(): void {
+  function submitDraft(): void {
     onSubmit(trimmedText);
     removeDraft(session, draftId);
     // The screen stays on display while it closes, and a second tap must not save again.
     setText('');
   }
 
-  function discard(): void {
+  function discardDraft(): void {
     removeDraft(session, draftId);
     onDiscard?.();
   }
@@ -71,14 +71,14 @@ export function LyricForm({
             variant="secondary"
             label={t('form.discard')}
             style={styles.button}
-            onPress={discard}
+            onPress={discardDraft}
           />
         )}
         <Button
           label={submitLabel}
           isDisabled={trimmedText === '' || excessLength > 0}
           style={styles.button}
-          onPress={submit}
+          onPress={submitDraft}
         />
       </View>
     </>

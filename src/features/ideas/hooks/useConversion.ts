@@ -13,7 +13,7 @@ import {
 } from '../services/ideaActions';
 import { saveIdea } from '../services/ideas';
 
-export type ConversionState =
+type ConversionState =
   | { status: 'notConverted' | 'projectDeleted' }
   /** `project` is `null` until it has reached this phone. */
   | { status: 'converted'; project: Project | null };

@@ -25,7 +25,7 @@ import {
   buildRestoreEdit,
   buildSectionRestoreEdit,
 } from './editBuilders';
-import { findIndexById, listSectionLines, placeLines } from './structure';
+import { findIndexById, listSectionLines, createLinesAt } from './structure';
 
 /** Restores the deleted sections that the groups need, with the lines that went with them. */
 function buildSectionRestores(lyrics: Lyrics, groups: EditGroup[]): EditGroup[] {
@@ -108,7 +108,7 @@ function buildBothChoice(
     sourceLineId: stored.getLine(id) ? id : lastLine.id,
   }));
   const index = findIndexById(listSectionLines(lyrics, sectionId), lastLine.id) + 1;
-  return placeLines(lyrics, drafts, { sectionId, index }).map((line) => [
+  return createLinesAt(lyrics, drafts, { sectionId, index }).map((line) => [
     buildInsertEdit(line),
   ]);
 }

@@ -50,7 +50,7 @@ export function findNeighborCaret(lyrics: Lyrics, lineId: string): Caret | null 
 }
 
 /** Gives the drafts ids, and positions at `index` of the section's lines. */
-export function placeLines(
+export function createLinesAt(
   lyrics: Lyrics,
   drafts: LineDraft[],
   { sectionId, index }: { sectionId: string; index: number }
@@ -76,7 +76,7 @@ export function buildSectionGroups(
     return {
       ...draft,
       id,
-      lines: placeLines(lyrics, lineDrafts, { sectionId: id, index: 0 }),
+      lines: createLinesAt(lyrics, lineDrafts, { sectionId: id, index: 0 }),
     };
   });
   return {

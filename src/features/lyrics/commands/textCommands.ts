@@ -19,7 +19,7 @@ import {
   getEndCaret,
   getOutline,
   listSectionLines,
-  placeLines,
+  createLinesAt,
   type LineDraft,
 } from './structure';
 import { findReplacement, type TextReplacement } from './textRanges';
@@ -64,7 +64,7 @@ function planReplacement(
   // At the start of the line, its text moves down whole, and so keeps its document.
   const insertsAbove = head === '' && tail !== '';
   const ownText = (insertsAbove ? texts.pop() : texts.shift()) ?? '';
-  const newLines = placeLines(lyrics, toDrafts(texts), {
+  const newLines = createLinesAt(lyrics, toDrafts(texts), {
     sectionId,
     index: insertsAbove || siblings[index]?.id !== line.id ? index : index + 1,
   });

@@ -67,7 +67,7 @@ export function getLyrics(session: Session, projectId: string): Lyrics {
 }
 
 /** For reading only. A song that is not loaded does not stay in memory. */
-export function peekLyrics(session: Session, projectId: string): Lyrics {
+export function getLyricsWithoutCaching(session: Session, projectId: string): Lyrics {
   return getLyricsByProjectId(session).get(projectId) ?? loadLyrics(session, projectId);
 }
 
@@ -78,7 +78,7 @@ export const getConflictIndex = defineSessionValue(
       Object.fromEntries(
         listUnsyncedProjectIds(session.storage).map((projectId) => [
           projectId,
-          peekLyrics(session, projectId).view.getState().conflicts,
+          getLyricsWithoutCaching(session, projectId).view.getState().conflicts,
         ])
       )
     )

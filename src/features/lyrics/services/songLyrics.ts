@@ -6,7 +6,7 @@ import { pasteSections, resolveConflict } from '../commands';
 import { listCachedProjectIds, type Lyrics } from '../stores/Lyrics';
 import { selectLyricSections } from '../stores/lyricsView';
 import type { CommandResult, PastedSection, VisibleLine } from '../types';
-import { getLyrics, peekLyrics } from './lyricsRegistry';
+import { getLyrics, getLyricsWithoutCaching } from './lyricsRegistry';
 
 export function getLine(lyrics: Lyrics, lineId: string): VisibleLine | undefined {
   return lyrics.getLine(lineId);
@@ -40,7 +40,7 @@ export function readCachedLyricTexts(session: Session): Map<string, string> {
   return new Map(
     listCachedProjectIds(session.storage).map((projectId) => [
       projectId,
-      selectLyricSections(peekLyrics(session, projectId).view.getState())
+      selectLyricSections(getLyricsWithoutCaching(session, projectId).view.getState())
         .flatMap((section) => section.lines.map(({ text }) => text))
         .join('\n'),
     ])

@@ -12,7 +12,7 @@ import {
   type NoteSubject,
 } from '../services/privateNotes';
 
-export type NoteSaveStatus = 'saved' | 'queued' | 'tooLong';
+type NoteSaveStatus = 'saved' | 'queued' | 'tooLong';
 
 export interface PrivateNoteEditor {
   body: string;

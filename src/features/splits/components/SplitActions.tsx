@@ -69,7 +69,7 @@ export function SplitActions({
         label={t(isSplitInForce ? 'actions.proposeChange' : 'actions.propose')}
         variant={isSplitInForce ? 'secondary' : 'primary'}
         isDisabled={!isOnline}
-        onPress={editor.open}
+        onPress={editor.openSheet}
       />
       <SplitEditorSheet project={project} editor={editor} />
       {latestProposal && (

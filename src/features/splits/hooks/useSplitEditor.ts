@@ -25,7 +25,7 @@ import {
 export interface SplitEditor {
   isOpen: boolean;
   /** Opens on the latest proposal, or on the draft that was left unsaved. */
-  open: () => void;
+  openSheet: () => void;
   close: () => void;
   formik: FormikProps<SplitFormValues>;
   shares: SharesByMemberId;
@@ -79,7 +79,7 @@ export function useSplitEditor(
     saving.reset();
   }
 
-  function open(): void {
+  function openSheet(): void {
     const hasDraft = formik.dirty && !saving.isSuccess;
     if (!hasDraft) {
       formik.resetForm({ values: initialValues });
@@ -93,7 +93,7 @@ export function useSplitEditor(
     baseProposalId !== latestProposalId && !saving.isPending && !saving.isSuccess;
   return {
     isOpen,
-    open,
+    openSheet,
     close: () => setIsOpen(false),
     formik,
     shares: terms.shares,

@@ -4,7 +4,7 @@ import { diffArrays } from 'diff';
 import { getSectionLabel } from '@/features/project';
 
 /** `removed` is only in the version, `added` only in the present lyrics. */
-export type RowChange = 'none' | 'removed' | 'added';
+type RowChange = 'none' | 'removed' | 'added';
 
 export type VersionRow = { change: RowChange } & (
   | { type: 'heading'; section: LyricSection; label: string }

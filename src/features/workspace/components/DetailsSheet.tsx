@@ -21,7 +21,7 @@ export function DetailsSheet({ editor }: { editor: DetailsEditor }): ReactElemen
       footer={
         <Button label={t('common:actions.save')} onPress={() => void submitForm()} />
       }
-      onClose={editor.close}
+      onClose={editor.closeSheet}
     >
       <TextField
         label={t('details.title')}

@@ -25,7 +25,7 @@ export function DetailsSummary({ project }: { project: Project }): ReactElement 
       <Touchable
         label={[t('details.edit'), project.title, ...labels].join(', ')}
         style={styles.summary}
-        onPress={editor.open}
+        onPress={editor.openSheet}
       >
         <ProjectCover projectId={project.id} size={76} />
         <View style={styles.text}>

@@ -15,8 +15,8 @@ import {
 export interface DetailsEditor {
   form: FormikProps<DetailsFormValues>;
   isOpen: boolean;
-  open: () => void;
-  close: () => void;
+  openSheet: () => void;
+  closeSheet: () => void;
 }
 
 /** Unsaved values outlast a dismissal of the sheet and return when it opens again. */
@@ -36,12 +36,12 @@ export function useDetailsEditor(project: Project): DetailsEditor {
     },
   });
 
-  function open(): void {
+  function openSheet(): void {
     if (!form.dirty) {
       form.resetForm({ values: buildDetailsFormValues(project) });
     }
     setIsOpen(true);
   }
 
-  return { form, isOpen, open, close: () => setIsOpen(false) };
+  return { form, isOpen, openSheet, closeSheet: () => setIsOpen(false) };
 }

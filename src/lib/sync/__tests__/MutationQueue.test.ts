@@ -37,7 +37,7 @@ function createQueue(
   };
 }
 
-const neverAnswer = () => new Promise<void>(() => {});
+const createPendingPromise = () => new Promise<void>(() => {});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -56,7 +56,7 @@ test('replays stored mutations in order after a restart', async () => {
 
 test('holds back only the mutations with the ordering key of an open request', () => {
   const { queue, send, enqueue, listSentTexts } = createQueue();
-  send.mockImplementation(neverAnswer);
+  send.mockImplementation(createPendingPromise);
   queue.resume();
 
   enqueue('first');
@@ -133,7 +133,7 @@ test('coalesces with a waiting mutation but not with one that is being sent', as
 test('does not coalesce with a mutation that was sent before a restart', async () => {
   const overrides = { coalesce: (_waiting: Payload, payload: Payload) => payload };
   const before = createQueue(overrides);
-  before.send.mockImplementation(neverAnswer);
+  before.send.mockImplementation(createPendingPromise);
   before.queue.resume();
   before.enqueue('a');
 
@@ -177,7 +177,7 @@ describe('upsert', () => {
 
   test('keeps one pending mutation while a request is open', () => {
     const { queue, send, upsert } = createQueue();
-    send.mockImplementation(neverAnswer);
+    send.mockImplementation(createPendingPromise);
     upsert('a');
     queue.resume();
 

@@ -7,7 +7,7 @@ type Writers = Record<WriterName, TestUser>;
 type SongName = 'porchLight' | 'lastFerry' | 'saltAndNeon' | 'secondKey' | 'slowWeather';
 
 /** The writers and songs to which each seed step adds its feature's data. */
-export interface Studio {
+export interface SeedData {
   writers: Writers;
   songs: Record<SongName, Project>;
 }
@@ -16,7 +16,7 @@ function createWriter(name: WriterName): Promise<TestUser> {
   return createUser({ ...WRITER_PROFILES[name], email: getTestEmail(name) });
 }
 
-async function createSongs(writers: Writers): Promise<Studio['songs']> {
+async function createSongs(writers: Writers): Promise<SeedData['songs']> {
   const { tess, idris, lucia, wren, soren } = writers;
   return {
     porchLight: await createProject(tess, {
@@ -49,7 +49,7 @@ async function createSongs(writers: Writers): Promise<Studio['songs']> {
   };
 }
 
-export async function createStudio(): Promise<Studio> {
+export async function createSeedData(): Promise<SeedData> {
   const writers = {
     tess: await createWriter('tess'),
     idris: await createWriter('idris'),
