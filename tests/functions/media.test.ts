@@ -4,6 +4,8 @@ import {
   createMediaAssetCallable,
   createMediaDownloadUrlCallable,
   createMediaUploadUrlCallable,
+  deleteAccountCallable,
+  duplicateProjectCallable,
   LIMITS,
   renameMediaAssetCallable,
   type MediaFile,
@@ -14,7 +16,9 @@ import { createDevFunctions } from '../../dev/functions/createDevFunctions';
 import { buildMediaFile } from '../support/buildMediaFile';
 import {
   createCallAs,
+  createProject,
   createSharedProject,
+  createUniqueId,
   expectRefusal,
   getStoredDocument,
   type Caller,
@@ -140,4 +144,42 @@ test('only whoever added an asset renames it', async () => {
   expect(await callAs(shared.cowriter, renameMediaAssetCallable, request)).toMatchObject({
     name: 'Hook',
   });
+});
+
+test('an upload reaches the duplicates that were made before it finished', async () => {
+  const { id: assetId, byteCount } = await createAsset(shared.cowriter);
+  const duplicateProject = (sourceId: string) =>
+    callAs(shared.owner, duplicateProjectCallable, {
+      projectId: sourceId,
+      duplicateId: createUniqueId(),
+      title: 'Copy',
+    });
+  const duplicate = await duplicateProject(projectId);
+  const nestedDuplicate = await duplicateProject(duplicate.id);
+
+  byteCountByKey.set(`projects/${projectId}/${assetId}`, byteCount);
+  await callAs(shared.cowriter, completeMediaUploadCallable, { projectId, assetId });
+
+  for (const { id } of [duplicate, nestedDuplicate]) {
+    expect(byteCountByKey.get(`projects/${id}/${assetId}`)).toBe(byteCount);
+    expect(
+      await getStoredDocument(COLLECTIONS.sharedMediaAssets(id), assetId)
+    ).toMatchObject({ uploadState: 'done' });
+  }
+});
+
+test('account deletion removes private and solo objects, and keeps shared ones', async () => {
+  const { project, cowriter } = await createSharedProject();
+  const soloProject = await createProject(cowriter);
+  const sharedKey = `projects/${project.id}/take`;
+  const keys = [
+    `users/${cowriter.id}/idea`,
+    `projects/${soloProject.id}/take`,
+    sharedKey,
+  ];
+  keys.forEach((key) => byteCountByKey.set(key, 2048));
+
+  await callAs(cowriter, deleteAccountCallable, {});
+
+  expect(keys.filter((key) => byteCountByKey.has(key))).toEqual([sharedKey]);
 });

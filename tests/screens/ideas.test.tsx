@@ -1,4 +1,4 @@
-import { COLLECTIONS } from '@couplet/domain';
+import { buildTextIdea, COLLECTIONS } from '@couplet/domain';
 import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -7,7 +7,13 @@ import { writeJournalEntry } from '@/features/media/services/recordingJournal';
 import { createMediaSession } from '../support/createMediaSession';
 import { bytesByUri, getDocumentUri } from '../support/createMemoryFiles';
 import { audioDevice, MockAudioRecorder } from '../support/jest/expoAudioMock';
-import { createUser, listStoredDocuments, renderApp } from '../support/screens';
+import {
+  createProject,
+  createUser,
+  listStoredDocuments,
+  renderApp,
+  setStoredDocument,
+} from '../support/screens';
 
 async function pressButton(name: string) {
   fireEvent.press(await screen.findByLabelText(name));
@@ -32,6 +38,35 @@ test('going back while recording saves the recording and says so', async () => {
 
   expect(await screen.findByText('Your recording is saved in Ideas')).toBeTruthy();
   expect(await findIdeaPlayButton()).toBeTruthy();
+});
+
+test('opening another screen while recording saves the recording', async () => {
+  await renderApp({ user: await createUser() });
+  await startRecording();
+
+  router.push('/ideas');
+
+  expect(await screen.findByText('Your recording is saved in Ideas')).toBeTruthy();
+});
+
+test('an idea whose project was deleted converts to a new project', async () => {
+  const user = await createUser();
+  const deletedProject = await createProject(user, { deletedAt: Date.now() });
+  await setStoredDocument(COLLECTIONS.ideas(user.id), {
+    ...buildTextIdea('idea-1', 'Salt the steps', Date.now()),
+    convertedProjectId: deletedProject.id,
+  });
+  await renderApp({ user, path: '/ideas/idea-1' });
+  await screen.findByText('The project made from this idea was deleted.');
+
+  fireEvent.press(screen.getByText('Convert to project'));
+
+  await waitFor(async () => {
+    const [idea] = await listStoredDocuments(COLLECTIONS.ideas(user.id));
+    expect(
+      await listStoredDocuments(COLLECTIONS.lines(idea!.convertedProjectId!))
+    ).toMatchObject([{ text: 'Salt the steps' }]);
+  });
 });
 
 test('an interrupted recording becomes an idea', async () => {

@@ -1,5 +1,5 @@
 import { COLLECTIONS, type MediaAsset } from '@couplet/domain';
-import { chunk } from 'es-toolkit';
+import { chunk, omit } from 'es-toolkit';
 
 import { getCollectionRef, readDocuments } from '../core';
 import { getProjectKeyPrefix, getSharedKey, getUserKeyPrefix } from './objectKeys';
@@ -55,5 +55,8 @@ export async function copyProjectObjects(
       )
     );
   }
-  return assets.map((asset) => ({ ...asset, projectId: targetProjectId }));
+  return assets.map((asset) => ({
+    ...omit(asset, ['duplicateProjectIds']),
+    projectId: targetProjectId,
+  }));
 }

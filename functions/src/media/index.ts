@@ -25,6 +25,7 @@ export {
 export type { ObjectStorage } from './objectStorage';
 export { createS3ObjectStorage } from './s3ObjectStorage';
 export { assertAssetOwner, readSharedAsset, removeSharedObject } from './sharedAssets';
+export { registerPendingCopy } from './uploadPropagation';
 
 export function createMediaFunctions(objectStorage: ObjectStorage): CallableFunctions {
   return {

@@ -1,5 +1,4 @@
 import {
-  COLLECTIONS,
   type completeMediaUploadCallable,
   type createMediaDownloadUrlCallable,
   type createMediaUploadUrlCallable,
@@ -7,10 +6,11 @@ import {
   type UploadTarget,
 } from '@couplet/domain';
 
-import { createCallableError, getDocumentRef, readMemberProject } from '../core';
+import { createCallableError, readMemberProject } from '../core';
 import { getPrivateKey, getSharedKey } from './objectKeys';
 import type { ObjectStorage } from './objectStorage';
 import { readOwnSharedAsset } from './sharedAssets';
+import { markAssetUploaded } from './uploadPropagation';
 
 /** A shared asset is signed for its stored type and size, whatever the request states. */
 export async function createMediaUploadUrl(
@@ -40,9 +40,7 @@ export async function completeMediaUpload(
       `asset ${assetId} has ${byteCount ?? 0} stored bytes, expected ${asset.byteCount}`
     );
   }
-  await getDocumentRef(COLLECTIONS.sharedMediaAssets(projectId), assetId).update({
-    uploadState: 'done',
-  });
+  await markAssetUploaded(objectStorage, projectId, assetId);
   return null;
 }
 

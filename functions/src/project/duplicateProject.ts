@@ -19,7 +19,7 @@ import {
   runTransaction,
 } from '../core';
 import { readLyricSections } from '../lyrics';
-import { copyProjectObjects, type ObjectStorage } from '../media';
+import { copyProjectObjects, registerPendingCopy, type ObjectStorage } from '../media';
 import { readCreatedProject, writeNewProject } from './projectCreation';
 
 function createDocuments<Document extends StoredDocument>(
@@ -70,7 +70,7 @@ export async function duplicateProject(
     participantIds: source.participantIds,
   };
 
-  return runTransaction(async (transaction) => {
+  const storedDuplicate = await runTransaction(async (transaction) => {
     const createdProject = await readCreatedProject(duplicateId, caller.id, transaction);
     if (createdProject) {
       return createdProject;
@@ -82,4 +82,12 @@ export async function duplicateProject(
     createDocuments(transaction, COLLECTIONS.sharedMediaAssets(duplicateId), mediaAssets);
     return duplicate;
   });
+  for (const asset of mediaAssets.filter(({ uploadState }) => uploadState !== 'done')) {
+    await registerPendingCopy(objectStorage, {
+      assetId: asset.id,
+      sourceProjectId: projectId,
+      targetProjectId: duplicateId,
+    });
+  }
+  return storedDuplicate;
 }

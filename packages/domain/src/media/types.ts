@@ -37,5 +37,7 @@ export interface MediaAsset extends MediaFile {
   projectId: string | null;
   /** Stored as `local` or `done`. The other states exist only on the uploading phone. */
   uploadState: UploadState;
+  /** Duplicates of the project made before the upload finished. They get a copy of the object. */
+  duplicateProjectIds?: string[];
   createdAt: number;
 }

@@ -88,6 +88,21 @@ test('returns to the loop’s start at its end', async () => {
   expect(nativePlayer.currentTime).toBe(4);
 });
 
+test('plays on from the loop’s start when the file ends inside the loop', async () => {
+  const { asset, player, nativePlayer } = await playUploadedAsset();
+  nativePlayer.emitStatus({ currentTime: 4 });
+  player.advanceLoop(asset.id);
+  nativePlayer.emitStatus({ currentTime: 30 });
+  player.advanceLoop(asset.id);
+  await new Promise(setImmediate);
+
+  nativePlayer.pause();
+  nativePlayer.emitStatus({ currentTime: 30, didJustFinish: true });
+  await new Promise(setImmediate);
+
+  expect(nativePlayer).toMatchObject({ playing: true, currentTime: 4 });
+});
+
 test('resumes a track where another sound interrupted it', async () => {
   const { session, asset, player, nativePlayer } = await playUploadedAsset();
   nativePlayer.emitStatus({ currentTime: 12 });

@@ -1,13 +1,14 @@
-import type { AudioRecorder } from 'expo-audio';
+import { requestRecordingPermissionsAsync, type AudioRecorder } from 'expo-audio';
 
 import { createMediaSession } from '../../../../tests/support/createMediaSession';
+import { writeTemporaryFile } from '../../../../tests/support/createMemoryFiles';
 import {
   audioDevice,
   MockAudioRecorder,
 } from '../../../../tests/support/jest/expoAudioMock';
 import { getLocalUri } from '../services/localMedia';
 import { Recorder } from '../services/Recorder';
-import { recoverRecordings } from '../services/recordingJournal';
+import { recoverRecordings, writeJournalEntry } from '../services/recordingJournal';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -93,6 +94,24 @@ test.each([0, 28])('reports a file of %i bytes as empty', async (byteCount) => {
   expect(onRecorded).not.toHaveBeenCalled();
 });
 
+test('reports an undecodable file as empty when stopped right after the start', async () => {
+  const { recorder } = await startRecording();
+  await jest.advanceTimersByTimeAsync(100);
+  audioDevice.durationSeconds = null;
+
+  await recorder.stop('user');
+
+  expect(recorder.store.getState()).toEqual({ status: 'failed', reason: 'empty' });
+});
+
+test('does not request a permission that is already granted', async () => {
+  jest.mocked(requestRecordingPermissionsAsync).mockClear();
+
+  await startRecording();
+
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('leaves the denied state once permission is granted in the settings', async () => {
   audioDevice.isPermissionGranted = false;
   const { recorder } = await startRecording();
@@ -109,6 +128,24 @@ test('recovers a recording once after a crash', async () => {
 
   expect((await recoverAfterRestart(session.uid)).files).toEqual([expectRecording(30)]);
   expect((await recoverAfterRestart(session.uid)).files).toEqual([]);
+});
+
+test('recovers the other recordings when the recovery of one fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const session = createMediaSession();
+  const { localFiles } = session.dependencies;
+  for (const id of ['first', 'second']) {
+    const recorderFileName = `ExpoAudio/${id}.m4a`;
+    await localFiles.moveFile(writeTemporaryFile(new Uint8Array(4096)), recorderFileName);
+    writeJournalEntry(session, { id, name: 'Hum', recorderFileName });
+  }
+  jest.spyOn(localFiles, 'moveFile').mockRejectedValueOnce(new Error('I/O error'));
+  const onRecovered = jest.fn();
+
+  await recoverRecordings(session, onRecovered);
+
+  expect(onRecovered).toHaveBeenCalledTimes(1);
+  expect((await recoverAfterRestart(session.uid)).files).toHaveLength(1);
 });
 
 test('counts a crashed recording that cannot be played', async () => {

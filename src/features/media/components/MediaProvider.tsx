@@ -1,5 +1,8 @@
 import { useAudioRecorder } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useSession } from '@/lib/session';
 
@@ -8,17 +11,36 @@ import { getPlayer } from '../services/MediaPlayer';
 import { RECORDING_OPTIONS } from '../services/Recorder';
 import { startUploads } from '../services/uploads';
 
+function ScreenWakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 /** Runs uploads and holds the native recorder and player while a user is signed in. */
 export function MediaProvider({ children }: { children: ReactNode }): ReactElement {
   const session = useSession();
   const nativeRecorder = useAudioRecorder(RECORDING_OPTIONS);
   useEffect(() => startUploads(session), [session]);
-  useEffect(
-    () => () => {
-      getPlayer(session).pause();
-      getPlayer(session).unload();
-    },
-    [session]
+
+  const player = getPlayer(session);
+  const isPlaying = useStore(player.store, (playbacks) =>
+    Object.values(playbacks).some(({ status }) => status === 'playing')
   );
-  return <NativeRecorderContext value={nativeRecorder}>{children}</NativeRecorderContext>;
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') player.stop();
+    });
+    return () => {
+      subscription.remove();
+      player.stop();
+    };
+  }, [player]);
+
+  return (
+    <NativeRecorderContext value={nativeRecorder}>
+      {children}
+      {/* The screen's auto-lock would end playback. */}
+      {isPlaying && <ScreenWakeLock />}
+    </NativeRecorderContext>
+  );
 }

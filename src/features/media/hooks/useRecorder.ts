@@ -1,5 +1,6 @@
 import type { MediaFile } from '@couplet/domain';
-import { use, useEffect, useEffectEvent, useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { use, useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -35,7 +36,7 @@ async function stopWithoutView(recorder: Recorder): Promise<void> {
   }
 }
 
-/** Unmounting, backgrounding, a call and the time limit all save what was recorded. */
+/** Leaving the screen, backgrounding, a call and the time limit all save what was recorded. */
 export function useRecorder({
   onRecorded,
   startsOnMount = false,
@@ -84,6 +85,8 @@ export function useRecorder({
       void stopWithoutView(recorder);
     };
   }, [recorder]);
+  // A screen stays mounted under the next one, which can start the same native recorder.
+  useFocusEffect(useCallback(() => () => void stopWithoutView(recorder), [recorder]));
 
   return { status, recorder, start };
 }
@@ -93,7 +96,7 @@ export function useRecordingRecovery(onRecovered: (file: MediaFile) => void): vo
   const session = useSession();
   const handleRecovered = useEffectEvent(onRecovered);
   useEffect(() => {
-    recoverRecordings(session, (file) => handleRecovered(file)).then(
+    void recoverRecordings(session, (file) => handleRecovered(file)).then(
       (discardedCount) => {
         if (discardedCount > 0) {
           showToast({
@@ -101,8 +104,7 @@ export function useRecordingRecovery(onRecovered: (file: MediaFile) => void): vo
             tone: 'error',
           });
         }
-      },
-      (error: unknown) => console.warn('recordings are kept for the next recovery', error)
+      }
     );
   }, [session]);
 }

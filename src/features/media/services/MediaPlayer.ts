@@ -70,6 +70,12 @@ class MediaPlayer {
     }
   }
 
+  /** Also releases the native player, which the system would otherwise resume by itself. */
+  stop(): void {
+    this.pause();
+    this.unload();
+  }
+
   toggle(asset: MediaAsset): void {
     const { status } = this.getPlayback(asset.id);
     if (status === 'playing' || status === 'loading') {
@@ -158,10 +164,7 @@ class MediaPlayer {
       loop.status === 'on' &&
       (status.didJustFinish || status.currentTime >= loop.endSeconds)
     ) {
-      void this.moveTo(assetId, loop.startSeconds);
-      if (status.didJustFinish) {
-        player.play();
-      }
+      void this.restartLoop(track, loop.startSeconds);
     } else if (status.didJustFinish) {
       this.unload();
       this.update(assetId, { positionSeconds: 0 });
@@ -173,6 +176,14 @@ class MediaPlayer {
         status: isPlaying ? 'playing' : 'paused',
         positionSeconds: status.currentTime,
       });
+    }
+  }
+
+  /** Plays only after the seek, because iOS cannot start a player that is at the file's end. */
+  private async restartLoop(track: LoadedTrack, startSeconds: number): Promise<void> {
+    await this.moveTo(track.assetId, startSeconds);
+    if (track === this.track && this.getPlayback(track.assetId).status === 'playing') {
+      track.player.play();
     }
   }
 

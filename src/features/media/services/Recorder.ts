@@ -20,6 +20,7 @@ import { getPlayer } from './MediaPlayer';
 import { setAudioMode } from './nativeAudio';
 import {
   discardRecording,
+  hasAudio,
   removeJournalEntry,
   storeRecording,
   writeJournalEntry,
@@ -68,6 +69,14 @@ function getRecorderFileName(uri: string | null): string | null {
   return uri ? uri.split('/').slice(-2).join('/') : null;
 }
 
+/** Android pauses the activity for every request, even of a granted permission. */
+async function ensurePermission(): Promise<boolean> {
+  return (
+    (await getRecordingPermissionsAsync()).granted ||
+    (await requestRecordingPermissionsAsync()).granted
+  );
+}
+
 /** Drives the native recorder through one recording at a time. */
 export class Recorder {
   readonly store = createStore<RecorderState>(() => ({ status: 'idle' }));
@@ -85,8 +94,7 @@ export class Recorder {
     }
     this.setState({ status: 'starting' });
     try {
-      const { granted } = await requestRecordingPermissionsAsync();
-      if (!granted) {
+      if (!(await ensurePermission())) {
         this.setState({ status: 'permissionDenied' });
       } else if (this.hasStatus('starting')) {
         await this.beginRecording(request);
@@ -118,7 +126,7 @@ export class Recorder {
     }
     await this.endRecording(async ({ entry, levels, elapsedSeconds, onRecorded }) => {
       const file = await storeRecording(this.session, entry, this.nativeRecorder.uri);
-      if (!file || elapsedSeconds === 0) {
+      if (!file || !(await hasAudio(this.session, file, elapsedSeconds))) {
         await discardRecording(this.session, entry);
         return { status: 'failed', reason: 'empty' };
       }
@@ -157,7 +165,7 @@ export class Recorder {
   }
 
   private async beginRecording(request: RecordingRequest): Promise<void> {
-    getPlayer(this.session).pause();
+    getPlayer(this.session).stop();
     await setAudioMode('recording');
     // Without options, iOS would reuse the previous recording's file.
     await this.nativeRecorder.prepareToRecordAsync(RECORDING_OPTIONS);

@@ -3,6 +3,13 @@ import { createStore } from 'zustand';
 
 import { defineSessionValue, type Session } from '@/lib/session';
 
+import {
+  hasDownloadEntry,
+  listExcessDownloads,
+  removeDownloadEntry,
+  writeDownloadEntry,
+} from './downloadIndex';
+
 export type LocalCopy =
   | { status: 'missing' }
   | { status: 'downloading'; progress: number }
@@ -81,6 +88,10 @@ async function downloadMedia(session: Session, asset: MediaAsset): Promise<Local
     await (/^https?:/.test(url)
       ? localFiles.downloadFile(url, fileName, { onProgress })
       : localFiles.copyFile(url, fileName));
+    writeDownloadEntry(session.storage, asset);
+    for (const file of listExcessDownloads(session.storage)) {
+      await removeLocalCopy(session, file);
+    }
     return await lookUpLocalCopy(session, asset);
   } catch (error) {
     return setLocalCopy(session, asset.id, { status: 'downloadFailed', error });
@@ -94,6 +105,9 @@ export async function ensureLocalCopy(
 ): Promise<LocalCopy> {
   const localCopy = await lookUpLocalCopy(session, asset);
   if (localCopy.status === 'ready') {
+    if (hasDownloadEntry(session.storage, asset.id)) {
+      writeDownloadEntry(session.storage, asset);
+    }
     return localCopy;
   }
   const downloads = getRunningDownloads(session);
@@ -109,6 +123,7 @@ export async function removeLocalCopy(
   file: FileIdentity
 ): Promise<void> {
   await session.dependencies.localFiles.removeFile(getMediaFileName(session, file));
+  removeDownloadEntry(session.storage, file.id);
   setLocalCopy(session, file.id, { status: 'missing' });
 }
 

@@ -9,6 +9,9 @@ const KEY_PREFIX = 'media/recordings/';
 /** A recorder that captured nothing can still leave a container header. */
 const MIN_RECORDING_BYTE_COUNT = 512;
 
+/** Android leaves an undecodable file when it is stopped before its first audio frame. */
+const MIN_UNPROBED_SECONDS = 1;
+
 const RECORDING_MIME = 'audio/mp4';
 
 /** Stored from before a recording starts until an idea or a project holds it. */
@@ -66,6 +69,26 @@ export async function storeRecording(
     : { ...identity, name, byteCount, origin: 'recorded', aspectRatio: null };
 }
 
+async function probeRecording(
+  session: Session,
+  file: Pick<MediaFile, 'id' | 'mime'>
+): Promise<number | null> {
+  const uri = await getLocalUri(session, file);
+  return uri === null ? null : probeDurationSeconds(uri);
+}
+
+/** Probes only a very short recording, so that a decoder failure never discards a long one. */
+export async function hasAudio(
+  session: Session,
+  file: Pick<MediaFile, 'id' | 'mime'>,
+  elapsedSeconds: number
+): Promise<boolean> {
+  return (
+    elapsedSeconds >= MIN_UNPROBED_SECONDS ||
+    (elapsedSeconds > 0 && (await probeRecording(session, file)) !== null)
+  );
+}
+
 async function recoverRecording(
   session: Session,
   entry: JournalEntry
@@ -74,13 +97,13 @@ async function recoverRecording(
     entry.recorderFileName &&
     (await session.dependencies.localFiles.getUri(entry.recorderFileName));
   const file = await storeRecording(session, entry, recorderUri);
-  const uri = file && (await getLocalUri(session, file));
-  const durationSeconds = uri && (await probeDurationSeconds(uri));
+  const durationSeconds = file && (await probeRecording(session, file));
   return file && durationSeconds ? { ...file, durationSeconds, waveform: null } : null;
 }
 
 /**
  * Hands over each playable recording that an earlier run left, and discards the others.
+ * An entry whose recovery fails is kept for the next session.
  * Call it once per session. Resolves to the number of discarded recordings.
  */
 export async function recoverRecordings(
@@ -93,13 +116,17 @@ export async function recoverRecordings(
     .flatMap((key) => storage.read<JournalEntry>(key) ?? []);
   let discardedCount = 0;
   for (const entry of entries) {
-    const file = await recoverRecording(session, entry);
-    if (file) {
-      onRecovered(file);
-      removeJournalEntry(session, entry.id);
-    } else {
-      await discardRecording(session, entry);
-      discardedCount += 1;
+    try {
+      const file = await recoverRecording(session, entry);
+      if (file) {
+        onRecovered(file);
+        removeJournalEntry(session, entry.id);
+      } else {
+        await discardRecording(session, entry);
+        discardedCount += 1;
+      }
+    } catch (error) {
+      console.warn(`recording ${entry.id} was not recovered`, error);
     }
   }
   return discardedCount;

@@ -1,5 +1,6 @@
 import type { MediaAsset } from '@couplet/domain';
 import { pick } from 'es-toolkit';
+import { AppState } from 'react-native';
 
 import { getRefusalReason } from '@/lib/firebase';
 import type { TransferOptions } from '@/lib/media';
@@ -61,7 +62,12 @@ export function startUploads(session: Session): () => void {
     session.connection.getState().isOnline ? queue.resume() : queue.pause();
   followConnection();
   const unsubscribe = session.connection.subscribe(followConnection);
+  // The system can end a transfer in the background, without any change of connectivity.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') followConnection();
+  });
   return () => {
+    subscription.remove();
     unsubscribe();
     queue.shutDown();
   };
