@@ -60,9 +60,9 @@ test('listExpiredIdeas lists only ideas deleted before the retention period', ()
 
 test.each([
   [null, 'la\n'.repeat(LIMITS.lineCount)],
-  [null, 'la\n\n'.repeat(LIMITS.sectionCount)],
+  [null, 'la\nla\n\n'.repeat(LIMITS.sectionCount)],
   ['lineCount', 'la\n'.repeat(LIMITS.lineCount + 1)],
-  ['sectionCount', 'la\n\n'.repeat(LIMITS.sectionCount + 1)],
+  ['sectionCount', 'la\nla\n\n'.repeat(LIMITS.sectionCount + 1)],
 ])('findExceededSongLimit returns %s (case %#)', (expectedLimit, text) => {
   expect(findExceededSongLimit(parseLyrics(text))).toBe(expectedLimit);
 });
