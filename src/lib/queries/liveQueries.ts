@@ -31,17 +31,24 @@ export function defineLiveCollection<Document extends StoredDocument>(
 ): LiveQuery<Document[]> {
   return {
     queryKey: QUERY_KEYS.collectionQuery(collection.path, filter.name),
-    subscribe: (session, onData, onError) =>
-      onSnapshot(
+    subscribe: (session, onData, onError) => {
+      // Only changed documents are decoded, so the others keep their identity.
+      const documents: Document[] = [];
+      return onSnapshot(
         query(getCollectionRef(session, collection), ...filter.constraints),
         LISTEN_OPTIONS,
         (snapshot) => {
+          for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
+            if (type !== 'added') documents.splice(oldIndex, 1);
+            if (type !== 'removed') documents.splice(newIndex, 0, doc.data());
+          }
           if (!snapshot.metadata.fromCache) {
-            onData(snapshot.docs.map((document) => document.data()));
+            onData([...documents]);
           }
         },
         onError
-      ),
+      );
+    },
   };
 }
 
