@@ -16,7 +16,6 @@ import {
   type LanguageModel,
 } from '../../functions/src/languageModel';
 import { purgeProject } from '../../functions/src/project';
-import { exhaustAssistantLimit } from '../support/assistant';
 import {
   callAs,
   createCallAs,
@@ -31,6 +30,7 @@ import {
   type TestUser,
 } from '../support/functions';
 import { createScriptedLanguageModel } from '../support/languageModel';
+import { storeRateLimitUsage } from '../support/rateLimits';
 
 const QUESTION = 'Who is waiting at the door?';
 const CHORUS =
@@ -77,7 +77,7 @@ async function getRequestCount(): Promise<number> {
     COLLECTIONS.rateLimits(owner.id),
     'assistantReply'
   );
-  return usage?.requestTimes.length ?? 0;
+  return usage?.requests.length ?? 0;
 }
 
 describe('reply', () => {
@@ -196,7 +196,7 @@ describe('rate limit', () => {
 
   test('does not call the model over the limit', async () => {
     const model = createScriptedLanguageModel(QUESTION);
-    await exhaustAssistantLimit(owner);
+    await storeRateLimitUsage(owner.id, 'assistantReply');
 
     await expectRefusal(sendMessage(model), 'rateLimited');
 

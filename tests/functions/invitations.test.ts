@@ -2,13 +2,11 @@ import {
   acceptInvitationCallable,
   COLLECTIONS,
   declineInvitationCallable,
-  HOURLY_RATE_LIMITS,
   inviteByHandleCallable,
   inviteProfileCallable,
   LIMITS,
   removeMemberCallable,
   revokeInvitationCallable,
-  type RateLimitedAction,
 } from '@couplet/domain';
 import { range } from 'es-toolkit';
 
@@ -19,10 +17,10 @@ import {
   createUser,
   expectRefusal,
   getStoredDocument,
-  setStoredDocument,
   updateStoredDocument,
 } from '../support/functions';
 import { blockUser, createProjectWithMembers, inviteUser } from '../support/invitations';
+import { storeRateLimitUsage } from '../support/rateLimits';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -31,13 +29,6 @@ async function createPendingInvitation() {
   const shared = await createSharedProject();
   const invitation = await inviteUser(shared.project, shared.stranger);
   return { ...shared, invitation, projectId: shared.project.id };
-}
-
-function exhaustRateLimit(uid: string, action: RateLimitedAction) {
-  return setStoredDocument(COLLECTIONS.rateLimits(uid), {
-    id: action,
-    requestTimes: range(HOURLY_RATE_LIMITS[action]).map(() => Date.now()),
-  });
 }
 
 describe('inviteProfile', () => {
@@ -140,7 +131,7 @@ describe('inviteByHandle', () => {
     'refuses past the hourly %s limit',
     async (action) => {
       const { project, owner, stranger } = await createSharedProject();
-      await exhaustRateLimit(owner.id, action);
+      await storeRateLimitUsage(owner.id, action);
 
       await expectRefusal(inviteUser(project, stranger), 'rateLimited');
     }

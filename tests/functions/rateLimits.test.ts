@@ -1,12 +1,8 @@
 import { COLLECTIONS, HOURLY_RATE_LIMITS } from '@couplet/domain';
 
 import { consumeRateLimit } from '../../functions/src/core';
-import {
-  createUniqueId,
-  expectRefusal,
-  getStoredDocument,
-  setStoredDocument,
-} from '../support/functions';
+import { createUniqueId, expectRefusal, getStoredDocument } from '../support/functions';
+import { storeRateLimitUsage } from '../support/rateLimits';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -15,22 +11,19 @@ const LIMIT = HOURLY_RATE_LIMITS.invitation;
 /** Returns a new uid that sent `requestCount` invitations at `requestTime`. */
 async function storeUsage(requestCount: number, requestTime: number): Promise<string> {
   const uid = createUniqueId();
-  await setStoredDocument(COLLECTIONS.rateLimits(uid), {
-    id: 'invitation',
-    requestTimes: Array(requestCount).fill(requestTime),
-  });
+  await storeRateLimitUsage(uid, 'invitation', { requestCount, time: requestTime });
   return uid;
 }
 
 async function getRequestTimes(uid: string): Promise<number[] | undefined> {
   const usage = await getStoredDocument(COLLECTIONS.rateLimits(uid), 'invitation');
-  return usage?.requestTimes;
+  return usage?.requests.map(({ time }) => time);
 }
 
 test('records the first request', async () => {
   const uid = createUniqueId();
 
-  const requestTime = await consumeRateLimit(uid, 'invitation');
+  const { time: requestTime } = await consumeRateLimit(uid, 'invitation');
 
   expect(await getRequestTimes(uid)).toEqual([requestTime]);
 });
@@ -55,7 +48,7 @@ test('does not count a refused request', async () => {
 test('discards requests older than an hour', async () => {
   const uid = await storeUsage(LIMIT, Date.now() - HOUR_MS - MINUTE_MS);
 
-  const requestTime = await consumeRateLimit(uid, 'invitation');
+  const { time: requestTime } = await consumeRateLimit(uid, 'invitation');
 
   expect(await getRequestTimes(uid)).toEqual([requestTime]);
 });
@@ -63,7 +56,7 @@ test('discards requests older than an hour', async () => {
 test('counts each action separately', async () => {
   const uid = await storeUsage(LIMIT, Date.now());
 
-  await expect(consumeRateLimit(uid, 'translation')).resolves.toEqual(expect.any(Number));
+  await expect(consumeRateLimit(uid, 'translation')).resolves.toHaveProperty('time');
 });
 
 test('accepts one of two concurrent requests when one remains', async () => {

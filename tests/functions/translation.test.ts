@@ -1,9 +1,4 @@
-import {
-  COLLECTIONS,
-  HOURLY_RATE_LIMITS,
-  LIMITS,
-  translateLyricsCallable,
-} from '@couplet/domain';
+import { COLLECTIONS, LIMITS, translateLyricsCallable } from '@couplet/domain';
 import { chunk, range } from 'es-toolkit';
 
 import { createCallAs } from '../../dev/backend/callAs';
@@ -25,6 +20,7 @@ import {
 } from '../support/functions';
 import { createScriptedLanguageModel } from '../support/languageModel';
 import { createTranslation } from '../support/translation';
+import { storeRateLimitUsage } from '../support/rateLimits';
 
 async function createSong(texts = ['Kettle on']) {
   const shared = await createSharedProject();
@@ -105,16 +101,13 @@ test('reports a model outage, which costs no quota', async () => {
 
   await expectRefusal(response, 'translationUnavailable');
   expect(await listStoredDocuments(COLLECTIONS.rateLimits(owner.id))).toEqual([
-    { id: 'translation', requestTimes: [] },
+    { id: 'translation', requests: [] },
   ]);
 });
 
 test('refuses a request past the hourly limit', async () => {
   const { owner, request } = await createSong();
-  await setStoredDocument(COLLECTIONS.rateLimits(owner.id), {
-    id: 'translation',
-    requestTimes: range(HOURLY_RATE_LIMITS.translation).map(() => Date.now()),
-  });
+  await storeRateLimitUsage(owner.id, 'translation');
 
   await expectRefusal(callAs(owner, translateLyricsCallable, request), 'rateLimited');
 });

@@ -73,6 +73,6 @@ test('a writer cannot reset their rate limit', async () => {
     'assistantReply'
   );
 
-  await expectDenied(setDoc(usageRef, { id: 'assistantReply', requestTimes: [] }));
+  await expectDenied(setDoc(usageRef, { id: 'assistantReply', requests: [] }));
   await expectDenied(deleteDoc(usageRef));
 });

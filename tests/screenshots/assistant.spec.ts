@@ -1,11 +1,7 @@
 import { generateAssistantReplyCallable } from '@couplet/domain';
 import type { Route } from '@playwright/test';
 
-import {
-  exhaustAssistantLimit,
-  failNextAssistantRequest,
-  openAssistant,
-} from '../support/assistant';
+import { failNextAssistantRequest, openAssistant } from '../support/assistant';
 import {
   captureScene,
   createLyrics,
@@ -14,6 +10,7 @@ import {
   goOffline,
   test,
 } from '../support/preview';
+import { storeRateLimitUsage } from '../support/rateLimits';
 
 test('assistant', async ({ openApp }) => {
   const { project, owner } = await createSharedProject({ title: 'Kitchen Radio' });
@@ -46,7 +43,7 @@ test('assistant', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScene(page, 'assistant-error');
 
-  await exhaustAssistantLimit(owner);
+  await storeRateLimitUsage(owner.id, 'assistantReply');
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText(/reached the limit for this hour/)).toBeVisible();
   await captureScene(page, 'assistant-limit');

@@ -1,18 +1,5 @@
-import {
-  COLLECTIONS,
-  generateAssistantReplyCallable,
-  HOURLY_RATE_LIMITS,
-} from '@couplet/domain';
+import { generateAssistantReplyCallable } from '@couplet/domain';
 import type { Locator, Page } from '@playwright/test';
-
-import { setStoredDocument, type TestUser } from './backend';
-
-export function exhaustAssistantLimit(user: TestUser): Promise<void> {
-  return setStoredDocument(COLLECTIONS.rateLimits(user.id), {
-    id: 'assistantReply',
-    requestTimes: Array(HOURLY_RATE_LIMITS.assistantReply).fill(Date.now()),
-  });
-}
 
 /** Answers the next request in the browser as the function does during a model outage. */
 export async function failNextAssistantRequest(page: Page): Promise<void> {

@@ -76,7 +76,7 @@ export async function createInviteLink(
   caller: Profile
 ): Promise<ResponseOf<typeof createInviteLinkCallable>> {
   await readOwnedProject(projectId, caller.id);
-  const createdAt = await consumeRateLimit(caller.id, 'invitation');
+  const { time: createdAt } = await consumeRateLimit(caller.id, 'invitation');
   const code = encodeInviteCode(randomBytes(INVITE_CODE_LENGTH));
   const link: InviteLink = {
     id: hashInviteCode(code),

@@ -44,8 +44,14 @@ export const HOURLY_RATE_LIMITS = {
 
 export type RateLimitedAction = keyof typeof HOURLY_RATE_LIMITS;
 
+export interface CountedRequest {
+  /** Keeps requests of the same millisecond distinct. */
+  id: string;
+  time: number;
+}
+
 export interface RateLimitUsage {
   id: RateLimitedAction;
-  /** Epoch milliseconds of the requests in the last hour, oldest first. */
-  requestTimes: number[];
+  /** The requests of the last hour, in order of arrival. */
+  requests: CountedRequest[];
 }
