@@ -39,7 +39,11 @@ const SUITES: Record<string, Suite> = {
   rules: defineJestSuite(['rules'], ['database']),
   functions: defineJestSuite(['functions'], ['database']),
   storage: defineJestSuite(['storage'], ['database']),
-  screens: defineJestSuite(['ios', 'android'], ['database', 'functions']),
+  screens: {
+    ...defineJestSuite(['ios', 'android'], ['database', 'functions']),
+    // Handles that outlive `deleteApp` would keep Jest alive for over a minute.
+    args: ['--forceExit'],
+  },
   e2e: definePlaywrightSuite(['e2e']),
   screenshots: definePlaywrightSuite(['390x844', '320x568']),
   bench: {
