@@ -5,9 +5,9 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from './i18n';
 
-/** "9:12 AM" */
+/** "9:12 AM", with a no-break space so that it wraps as one word. */
 export function formatTime(time: number): string {
-  return format(time, 'p');
+  return format(time, 'p').replace(' ', '\u00A0');
 }
 
 /** "Jan 3", with the year when it is not the current one. */

@@ -42,10 +42,10 @@ export function ApprovalSheet({
       proposalId: shownProposal.id,
     });
     playHaptic('success');
-    showToast({
-      message: t(status === 'approved' ? 'approval.agreed' : 'approval.approved'),
-      tone: 'success',
-    });
+    // An agreement shows in the heading, and a toast would cover its export button.
+    if (status !== 'approved') {
+      showToast({ message: t('approval.approved'), tone: 'success' });
+    }
   }
 
   function requestCreditDetails(): void {

@@ -64,10 +64,9 @@ export function useSplitEditor(
         onSuccess: ({ status }) => {
           playHaptic('success');
           setIsOpen(false);
-          showToast({
-            message: t(status === 'approved' ? 'approval.agreed' : 'editor.proposed'),
-            tone: 'success',
-          });
+          if (status !== 'approved') {
+            showToast({ message: t('editor.proposed'), tone: 'success' });
+          }
         },
       }),
   });
