@@ -21,7 +21,11 @@ export function SyncBanner(): ReactElement {
   return (
     <>
       {!isOnline && (
-        <Touchable label={t('common:offlineBanner')} style={styles.banner} onPress={() => setIsSheetOpen(true)}>
+        <Touchable
+          label={t('common:offlineBanner')}
+          style={styles.banner}
+          onPress={() => setIsSheetOpen(true)}
+        >
           <Banner icon={CloudOff} message={t('common:offlineBanner')} />
         </Touchable>
       )}
