@@ -6,6 +6,7 @@ import {
   View,
   type DimensionValue,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import Animated, {
@@ -46,6 +47,12 @@ export function Skeleton({
   );
 }
 
+/** Announces its skeletons to screen readers as one loading indicator. */
+export function SkeletonGroup(viewProps: ViewProps): ReactElement {
+  const { t } = useTranslation('ui');
+  return <View accessible role="progressbar" aria-label={t('loading')} {...viewProps} />;
+}
+
 interface ListSkeletonProps {
   rowCount?: number;
   leading?: 'cover' | 'avatar' | 'none';
@@ -57,14 +64,8 @@ export function ListSkeleton({
   leading = 'cover',
   style,
 }: ListSkeletonProps): ReactElement {
-  const { t } = useTranslation('ui');
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[styles.list, style]}
-    >
+    <SkeletonGroup style={[styles.list, style]}>
       {range(rowCount).map((index) => (
         <View key={index} style={styles.row}>
           {leading !== 'none' && (
@@ -80,7 +81,7 @@ export function ListSkeleton({
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

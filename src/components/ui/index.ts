@@ -29,7 +29,7 @@ export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { PromptSheet } from './sheets/PromptSheet';
 export { Sheet, type SheetControlProps } from './sheets/Sheet';
 export { SheetFooterSpacer } from './sheets/SheetFooterSpacer';
-export { ListSkeleton, Skeleton } from './Skeleton';
+export { ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { SpinnerOverlay } from './SpinnerOverlay';
 export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/ui';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 
 import { CREDIT_WIDTH } from './rowMetrics';
@@ -13,9 +12,8 @@ const LINE_WIDTHS_BY_SECTION = [
 ] as const;
 
 export function LyricsSkeleton(): ReactElement {
-  const { t } = useTranslation('ui');
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       {LINE_WIDTHS_BY_SECTION.map((widths, index) => (
         <View key={index} style={styles.section}>
           <Skeleton width={56} height={10} />
@@ -24,7 +22,7 @@ export function LyricsSkeleton(): ReactElement {
           ))}
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

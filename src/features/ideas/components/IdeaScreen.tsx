@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  SkeletonGroup,
 } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/theme';
 import { getLoadedData } from '@/lib/queries';
@@ -59,10 +60,10 @@ export function IdeaScreen(): ReactElement {
     return <LoadedIdea key={ideaId} entry={entry} />;
   }
   const skeleton = (
-    <View style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton width="60%" height={30} />
       <Skeleton height={190} radius={RADII.card} />
-    </View>
+    </SkeletonGroup>
   );
   return (
     <Screen hasBottomInset>

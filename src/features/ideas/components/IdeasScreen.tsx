@@ -20,6 +20,7 @@ import {
   ScreenHeader,
   SearchField,
   Skeleton,
+  SkeletonGroup,
 } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/theme';
 import { SyncBanner } from '@/features/sync';
@@ -35,13 +36,13 @@ const SKELETON_CARD_COUNT = 6;
 
 function GridSkeleton(): ReactElement {
   return (
-    <View style={[styles.grid, styles.skeleton]}>
+    <SkeletonGroup style={[styles.grid, styles.skeleton]}>
       {range(SKELETON_CARD_COUNT).map((index) => (
         <View key={index} style={styles.skeletonCell}>
           <Skeleton height={IDEA_CARD_MIN_HEIGHT} radius={RADII.card} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -15,6 +15,7 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  SkeletonGroup,
   Text,
 } from '@/components/ui';
 import { QUERY_KEYS } from '@/constants/queryKeys';
@@ -97,11 +98,11 @@ function InviteLinkContent({ code }: { code: string }): ReactElement {
     );
   }
   return (
-    <View style={styles.summary}>
+    <SkeletonGroup style={styles.summary}>
       <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={RADII.sheet} />
       <Skeleton width={180} height={28} />
       <Skeleton width={240} height={18} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -6,7 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, LoadableView, SectionHeader, Skeleton } from '@/components/ui';
+import {
+  Button,
+  LoadableView,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { RADII, SPACING } from '@/constants/theme';
 import { getLoadedData } from '@/lib/queries';
 
@@ -23,16 +29,15 @@ import { MoodCard } from './MoodCard';
 const CELL_PADDING = SPACING.xs;
 
 function BoardSkeleton(): ReactElement {
-  const { t } = useTranslation('ui');
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={250} radius={RADII.card} />
       <Skeleton width={110} height={20} />
       <View style={styles.skeletonRow}>
         <Skeleton width="49%" height={180} radius={RADII.card} />
         <Skeleton width="49%" height={130} radius={RADII.card} />
       </View>
-    </View>
+    </SkeletonGroup>
   );
 }
 

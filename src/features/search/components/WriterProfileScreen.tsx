@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  SkeletonGroup,
 } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/theme';
 import {
@@ -68,12 +69,12 @@ function ProfileActions({
 
 function ProfileSkeleton(): ReactElement {
   return (
-    <View style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton width={88} height={88} radius={RADII.full} />
       <Skeleton width={160} height={28} />
       <Skeleton width={220} height={18} />
       <Skeleton height={96} radius={RADII.card} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -8,7 +8,7 @@ import { router } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   EmptyState,
@@ -17,6 +17,7 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  SkeletonGroup,
 } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/theme';
 import { getWriter, ProjectRoute } from '@/features/project';
@@ -34,12 +35,12 @@ import { SplitHeadline } from './SplitHeadline';
 
 function SplitsSkeleton(): ReactElement {
   return (
-    <View style={styles.content}>
+    <SkeletonGroup style={styles.content}>
       <Skeleton width="55%" height={34} />
       <Skeleton width="75%" height={18} />
       <Skeleton height={10} />
       <Skeleton height={204} radius={RADII.card} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Skeleton } from '@/components/ui';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 
 const LINE_WIDTHS = ['24%', '82%', '66%', '74%', '58%'] as const;
 
 export function WorkspaceSkeleton(): ReactElement {
-  const { t } = useTranslation('project');
   return (
-    <View role="progressbar" accessible aria-label={t('loading')} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={SIZES.touchTarget} radius={RADII.full} />
       {LINE_WIDTHS.map((width) => (
         <Skeleton key={width} width={width} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
