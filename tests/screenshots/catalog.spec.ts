@@ -148,7 +148,8 @@ test('details and unsynced changes', async ({ openApp }) => {
     memberId: cowriter.id,
   });
   await goOnline(page);
-  await expect(page.getByText('Not saved')).toBeVisible();
+  await expect(page.getByText('Not saved', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Back to Catalog' })).toBeVisible();
   await captureScene(page, 'song-removed');
   await page.getByRole('button', { name: 'Back to Catalog' }).click();
   await expect(page.getByText('No songs yet')).toBeVisible();
