@@ -36,7 +36,11 @@ function definePlaywrightSuite(projectNames: string[]): Suite {
 
 const SUITES: Record<string, Suite> = {
   unit: defineJestSuite(['unit', 'unit-app'], []),
-  rules: defineJestSuite(['rules'], ['database']),
+  rules: {
+    ...defineJestSuite(['rules'], ['database']),
+    // The emulator corrupts a client's gRPC listen stream while another file commits.
+    args: ['--runInBand'],
+  },
   functions: defineJestSuite(['functions'], ['database']),
   storage: defineJestSuite(['storage'], ['database']),
   screens: {
