@@ -25,7 +25,6 @@ const NATIVE_PACKAGES = [
   'standard-navigation',
   '@lodev09',
   '@shopify/flash-list',
-  '@firebase/firestore',
 ];
 
 const SHARED_OPTIONS = {

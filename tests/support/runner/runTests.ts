@@ -34,19 +34,20 @@ function definePlaywrightSuite(projectNames: string[]): Suite {
   };
 }
 
+/**
+ * For suites that use Firestore's client SDK in Node: the emulator corrupts its gRPC listen
+ * streams while another file commits. The memory limit keeps the files in a worker process.
+ */
+const SERIAL_JEST_ARGS = ['--maxWorkers=1', '--workerIdleMemoryLimit=2GB'];
+
 const SUITES: Record<string, Suite> = {
   unit: defineJestSuite(['unit', 'unit-app'], []),
-  rules: {
-    ...defineJestSuite(['rules'], ['database']),
-    // The emulator corrupts a client's gRPC listen stream while another file commits.
-    args: ['--runInBand'],
-  },
+  rules: { ...defineJestSuite(['rules'], ['database']), args: SERIAL_JEST_ARGS },
   functions: defineJestSuite(['functions'], ['database']),
   storage: defineJestSuite(['storage'], ['database']),
   screens: {
     ...defineJestSuite(['ios', 'android'], ['database', 'functions']),
-    // Handles that outlive `deleteApp` would keep Jest alive for over a minute.
-    args: ['--forceExit'],
+    args: SERIAL_JEST_ARGS,
   },
   e2e: definePlaywrightSuite(['e2e']),
   screenshots: definePlaywrightSuite(['390x844', '320x568']),
