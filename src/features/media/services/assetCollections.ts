@@ -25,10 +25,11 @@ export function readPrivateAsset(
   return readOwnDocuments(session, PRIVATE_ASSETS).find(({ id }) => id === assetId);
 }
 
-/** Does not recreate an asset that was removed meanwhile. */
-export function markPrivateAssetUploaded(session: Session, assetId: string): void {
-  const asset = readPrivateAsset(session, assetId);
-  if (asset) {
-    saveOwnDocument(session, PRIVATE_ASSETS, { ...asset, uploadState: 'done' });
-  }
+/** The phone's copy lacks the asset when the app was killed just after saving it. */
+export function markPrivateAssetUploaded(
+  session: Session,
+  uploadedAsset: MediaAsset
+): void {
+  const asset = readPrivateAsset(session, uploadedAsset.id) ?? uploadedAsset;
+  saveOwnDocument(session, PRIVATE_ASSETS, { ...asset, uploadState: 'done' });
 }

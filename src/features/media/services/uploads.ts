@@ -22,8 +22,9 @@ async function putAsset(
   }
   const meta = pick(asset, ['id', 'projectId', 'mime', 'byteCount']);
   await session.dependencies.mediaStore.put(uri, { ...meta, ...options });
-  if (asset.projectId === null) {
-    markPrivateAssetUploaded(session, asset.id);
+  const isCancelled = !getUploadQueue(session).store.getState()[asset.id];
+  if (asset.projectId === null && !isCancelled) {
+    markPrivateAssetUploaded(session, asset);
   }
 }
 
@@ -48,7 +49,7 @@ async function uploadAsset(
 }
 
 /** Separate from the mutation queue, so that a long upload never delays lyric edits. */
-export const getUploadQueue = defineSessionValue(
+export const getUploadQueue: (session: Session) => UploadQueue = defineSessionValue(
   (session) =>
     new UploadQueue(session.storage, (asset, options) =>
       uploadAsset(session, asset, options)
