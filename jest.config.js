@@ -25,6 +25,7 @@ const NATIVE_PACKAGES = [
   'standard-navigation',
   '@lodev09',
   '@shopify/flash-list',
+  '@firebase/firestore',
 ];
 
 const SHARED_OPTIONS = {

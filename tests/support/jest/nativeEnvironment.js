@@ -1,4 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const NodeXMLHttpRequest = require('xhr2');
 
 const NETWORK_GLOBAL_NAMES = [
   'fetch',
@@ -10,12 +11,24 @@ const NETWORK_GLOBAL_NAMES = [
   'URLSearchParams',
 ];
 
+/**
+ * Lets Firestore use WebChannel, as on a phone. Its Node build uses gRPC, on which the emulator
+ * sometimes corrupts a listener's messages.
+ */
+class XMLHttpRequest extends NodeXMLHttpRequest {
+  // WebChannel passes an empty string with GET, about which xhr2 warns.
+  send(body) {
+    super.send(body || undefined);
+  }
+}
+
 /** Saves Node's networking globals, which the presets replace with inert native mocks. */
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.nodeNetworkGlobals = Object.fromEntries(
-      NETWORK_GLOBAL_NAMES.map((name) => [name, globalThis[name]])
-    );
+    this.global.nodeNetworkGlobals = {
+      ...Object.fromEntries(NETWORK_GLOBAL_NAMES.map((name) => [name, globalThis[name]])),
+      XMLHttpRequest,
+    };
   }
 };

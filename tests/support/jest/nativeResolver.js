@@ -1,9 +1,9 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveForWorklets = require('react-native-worklets/jest/resolver');
 
-/** Their React Native builds need XMLHttpRequest or are untransformed ES modules. */
+/** Their React Native builds are untransformed ES modules. */
 const NODE_BUILD_PATTERN =
-  /^(firebase\/|@firebase\/(?!auth$)|lucide-react-native|jose$|uuid$)/;
+  /^(firebase\/|@firebase\/(?!auth$|firestore$)|lucide-react-native|jose$|uuid$)/;
 
 module.exports = (request, options) => {
   if (NODE_BUILD_PATTERN.test(request)) {

@@ -35,8 +35,8 @@ function definePlaywrightSuite(projectNames: string[]): Suite {
 }
 
 /**
- * For suites that use Firestore's client SDK in Node: the emulator corrupts its gRPC listen
- * streams while another file commits. The memory limit keeps the files in a worker process.
+ * For suites that use Firestore's client SDK in Node: the emulator delays or corrupts their
+ * listen streams while another file commits. The memory limit keeps the files in a worker process.
  */
 const SERIAL_JEST_ARGS = ['--maxWorkers=1', '--workerIdleMemoryLimit=2GB'];
 

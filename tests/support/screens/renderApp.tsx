@@ -5,6 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { initializeFirestore } from 'firebase/firestore';
 import { createMMKV } from 'react-native-mmkv';
 
 import { DependenciesContext, type AppDependencies } from '@/lib/dependencies';
@@ -46,7 +47,10 @@ export async function renderApp({
   path = '/',
   dependencies: overrides,
 }: RenderAppOptions = {}): Promise<AppDependencies> {
-  const firebase = connectToEmulators(initializeApp(FIREBASE_OPTIONS, createUniqueId()), {
+  const app = initializeApp(FIREBASE_OPTIONS, createUniqueId());
+  // The XMLHttpRequest of these tests delivers a response only once it is complete.
+  initializeFirestore(app, { experimentalForceLongPolling: true });
+  const firebase = connectToEmulators(app, {
     host: LOOPBACK_HOST,
     ports: getTestPorts(),
     persistence: inMemoryPersistence,
