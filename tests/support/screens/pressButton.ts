@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits until the button is on screen and enabled. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  // Finds and presses in one tick: a press on an element that has since unmounted is ignored.
+  await waitFor(() =>
+    fireEvent.press(screen.getByRole('button', { name, disabled: false }))
+  );
 }
