@@ -25,6 +25,16 @@ const BLOCKED_WORDS = splitWords(`
   ad am an and as at ax but colored don eh em es ex gimp gypsy ha haven if its la ls ma mi my
   non nor of or our per pi re than the their ts uh wont ye your`);
 
+/** The word lists have no contractions, and the corpus counts their two parts separately. */
+const CONTRACTIONS = splitWords(`
+  ain't aren't can't could've couldn't didn't doesn't don't hadn't hasn't haven't he'd he'll
+  he's i'd i'll i'm i've isn't ma'am o'clock she'd she'll she's should've shouldn't they'd
+  they'll they're they've wasn't we'd we'll we're we've weren't who'd who's won't would've
+  wouldn't y'all you'd you'll you're you've`);
+
+/** Ranks a contraction after the commonest words, which end a line more often. */
+const CONTRACTION_FREQUENCY = 1000;
+
 function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
@@ -52,6 +62,7 @@ const CORPUS_ENTRY_BY_WORD = new Map(
 
 /** Occurrences in 51 million words of film subtitles. */
 export function getFrequency(word: string): number {
+  if (CONTRACTIONS.has(word)) return CONTRACTION_FREQUENCY;
   return CORPUS_ENTRY_BY_WORD.get(word)?.count ?? 0;
 }
 
@@ -74,7 +85,7 @@ function isMostlyName(word: string): boolean {
 }
 
 export function isSuggestedWord(word: string): boolean {
-  if (ALLOWED_WORDS.has(word)) return true;
+  if (ALLOWED_WORDS.has(word) || CONTRACTIONS.has(word)) return true;
   return (
     word.length > 1 &&
     ORDINARY_WORDS.has(word) &&

@@ -26,7 +26,7 @@ function classifyConsonants(consonants: string): string {
   );
 }
 
-/** Also finds a word with a dropped g ("runnin’") and one before a closing quote. */
+/** Also finds a word with a dropped g ("runnin’"), a missing apostrophe ("dont") or a closing quote. */
 function findEntry(dictionary: string, word: string): RhymeEntry | undefined {
   const spelling = normalizeSpelling(word);
   const candidates = uniq([
@@ -35,6 +35,7 @@ function findEntry(dictionary: string, word: string): RhymeEntry | undefined {
     spelling.replace(/'$/, ''),
     spelling.replace(/in$/, 'ing'),
     spelling.replace(/'s$/, 's'),
+    spelling.replace(/nt$/, "n't"),
   ]);
   for (const candidate of candidates) {
     const entry = readEntry(dictionary, candidate);
@@ -68,7 +69,9 @@ function selectNearRhymes(target: RhymeEntry, entries: RhymeEntry[]): RhymeEntry
 }
 
 function listWords(entries: RhymeEntry[]): string[] {
-  return entries.slice(0, MAX_RHYME_COUNT).map((entry) => entry.word);
+  return entries
+    .slice(0, MAX_RHYME_COUNT)
+    .map((entry) => entry.word.replace(/^i'/, "I'"));
 }
 
 /** Common words come first. Both lists are empty for a word that `dictionary` lacks. */

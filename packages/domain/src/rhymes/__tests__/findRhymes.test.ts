@@ -44,6 +44,18 @@ test.each([
   expect(listSuggestions(word)).not.toContain(unexpectedWord);
 });
 
+test.each([
+  ['don’t', "won't"],
+  ['paint', "ain't"],
+  ['time', "I'm"],
+])('suggests a contraction for %s', (word, expectedWord) => {
+  expect(findRhymes(dictionary, word).perfect).toContain(expectedWord);
+});
+
+test('reads a contraction without its apostrophe', () => {
+  expect(findRhymes(dictionary, 'couldnt').perfect).toContain("wouldn't");
+});
+
 test('looks up a name', () => {
   expect(findRhymes(dictionary, 'Clark').perfect).toContain('dark');
 });
