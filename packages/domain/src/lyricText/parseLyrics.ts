@@ -1,5 +1,5 @@
 import type { SectionKind } from '../lyrics/types';
-import { parseHeading } from './headings';
+import { parseHeading, type Heading } from './headings';
 import { wrapLine } from './wrapLine';
 
 /** Includes the soft breaks of word processors (vertical tab) and Apple Notes (U+2028). */
@@ -14,10 +14,13 @@ const STANZA_SEPARATOR = /^(?:[\s\p{Cf}]*|(?:[-_=*~—] ?){3,})$/u;
 /** Fewer lines than this, each followed by a blank one, can be one-line stanzas. */
 const MIN_DOUBLE_SPACED_LINE_COUNT = 6;
 
+/** The first number in a heading is 1, as in "Verse 1", "V1" and "1st verse". */
+const FIRST_NUMBER = /^\D*1(?!\d)/;
+
 export interface ParsedSection {
   kind: SectionKind;
   lines: string[];
-  /** False for a stanza without a heading, whose kind defaults to verse. */
+  /** False for a stanza without a heading, which is a verse or a preamble of kind `other`. */
   hasHeading: boolean;
 }
 
@@ -33,10 +36,26 @@ function removeDoubleSpacing(lines: string[]): string[] {
   return isDoubleSpaced ? lines.filter((_, index) => !followsText(index)) : lines;
 }
 
+/**
+ * Whether `sections`, which precede the heading in `headingLine`, are a title, credits or the
+ * like. As verses they would raise the number of every real verse.
+ */
+function isPreamble(
+  sections: ParsedSection[],
+  { kind }: Heading,
+  headingLine: string
+): boolean {
+  const opensSong =
+    kind === 'intro' || (kind === 'verse' && FIRST_NUMBER.test(headingLine));
+  const isSingleLine = sections.length === 1 && sections[0]?.lines.length === 1;
+  return opensSong || isSingleLine;
+}
+
 /** Splits pasted text into sections at headings and blank lines. Long lines wrap. */
 export function parseLyrics(text: string): ParsedSection[] {
   const sections: ParsedSection[] = [];
   let openSection: ParsedSection | null = null;
+  let hasSeenHeading = false;
 
   const lines = text.split(LINE_BREAK).map((line) => line.trim());
   for (const line of removeDoubleSpacing(lines)) {
@@ -48,6 +67,10 @@ export function parseLyrics(text: string): ParsedSection[] {
 
     const isEscaped = line.startsWith(HEADING_ESCAPE);
     const heading = isEscaped ? null : parseHeading(line);
+    if (heading && !hasSeenHeading && isPreamble(sections, heading, line)) {
+      for (const section of sections) section.kind = 'other';
+    }
+    hasSeenHeading ||= heading !== null;
     if (heading || !openSection) {
       openSection = { kind: heading?.kind ?? 'verse', lines: [], hasHeading: !!heading };
       sections.push(openSection);

@@ -10,6 +10,14 @@ const SOUNDED_FINAL_E = /ée?(?=s?(?!\p{L}))/giu;
 const CONTRACTION = /^(.+?)(n't|'(?:s|d|ll|re|ve|m))$/;
 const VOWEL_ENDING = /[aeiouyw]$/;
 const SIBILANT_ENDING = /(?:[sxz]|[cs]h|[cgsz]e)$/;
+const CHORD = /^[A-G][#b♯♭]?(?:maj|min|dim|aug|sus|add|m|[#b]?\d)*(?:\/[A-G][#b♯♭]?)?$/;
+const CHORD_SEPARATOR = /[\s|,()[\]–-]+/;
+
+/** Needs two chords, because "A" and "Am" alone are also words. */
+function isChordLine(line: string): boolean {
+  const tokens = line.split(CHORD_SEPARATOR).filter((token) => token !== '');
+  return tokens.length > 1 && tokens.every((token) => CHORD.test(token));
+}
 
 /** Whether the ending is a syllable of its own, as in "didn't" and unlike in "don't". */
 function isSyllabicContraction(stem: string, ending: string): boolean {
@@ -33,9 +41,9 @@ function countToken(token: string): number {
   return countWordSyllables(token.replace(/in'$/, 'ing').replace(/'$/, ''));
 }
 
-/** The syllable count of an English line. It is 0 without words, or with a non-Latin script. */
+/** The syllable count of an English line. It is 0 for chords, no words or a non-Latin script. */
 export function countSyllables(line: string): number {
   const text = normalizeSpelling(line.normalize('NFC').replace(SOUNDED_FINAL_E, 'ay'));
-  if (UNREADABLE_LETTER.test(text)) return 0;
+  if (UNREADABLE_LETTER.test(text) || isChordLine(line)) return 0;
   return sumBy(text.match(TOKEN) ?? [], countToken);
 }

@@ -194,6 +194,17 @@ describe('paste', () => {
     expect([listKinds(ana.lyrics), ana.readTexts()]).toEqual([['chorus'], [['x', 'y']]]);
   });
 
+  test('a title takes over a blank section', () => {
+    const { ana } = createSong([['']]);
+
+    commands.pasteSections(ana.lyrics, { lineId: 'l0', start: 0, end: 0 }, [
+      { kind: 'other', lines: ['Low Tide'], hasHeading: false },
+      CHORUS,
+    ]);
+
+    expect(listKinds(ana.lyrics)).toEqual(['other', 'chorus']);
+  });
+
   test('is one undo step', () => {
     const { ana } = createSong([['']]);
     commands.pasteSections(ana.lyrics, { lineId: 'l0', start: 0, end: 0 }, [

@@ -162,8 +162,10 @@ export function pasteSections(
     ({ id, text }) => (id === line.id ? head + tail : text).trim() === ''
   );
   const continuesSection = isSectionBlank || !firstSection.hasHeading;
+  // Verse is only the default for a stanza without a heading.
+  const hasOwnKind = firstSection.hasHeading || firstSection.kind !== 'verse';
   const kindGroups: EditGroup[] =
-    isSectionBlank && firstSection.hasHeading
+    isSectionBlank && hasOwnKind
       ? [[{ type: 'section', id: line.sectionId, kind: firstSection.kind }]]
       : [];
   const inserted = continuesSection ? firstSection.lines.join('\n') : '';

@@ -88,3 +88,14 @@ test('agrees with the pronouncing dictionary on 95% of ordinary lyric lines', ()
   expect(lines.length).toBeGreaterThan(200);
   expect(exactLines.length / lines.length).toBeGreaterThanOrEqual(0.95);
 });
+
+test.each(['Am   F   C   G', '| D/F# | Bbmaj7 | Gsus4 |', '[Em] [C]', 'C - G - F#m7b5'])(
+  'counts no syllable in the chords "%s"',
+  (line) => {
+    expect(countSyllables(line)).toBe(0);
+  }
+);
+
+test('counts a lyric that starts like a chord', () => {
+  expect(countSyllables('Am I awake')).toBe(4);
+});
