@@ -199,6 +199,35 @@ describe('deletes', () => {
     ]);
   });
 
+  test('deleting the last changed line anyway deletes its section', async () => {
+    const { ana, ben, server } = createSong([['a', 'b'], ['c']]);
+    typeText(ben, 'l0', 'first');
+    typeText(ben, 'l1', 'second');
+    await ben.sync();
+    commands.deleteSection(ana.lyrics, 's0');
+    await ana.sync();
+
+    for (const conflict of ana.listConflicts()) {
+      commands.resolveConflict(ana.lyrics, conflict, 'local');
+    }
+    await ana.sync();
+
+    expect(server.readTexts()).toEqual([['c']]);
+  });
+
+  test("deleting a changed line anyway keeps the section of a co-writer's added line", async () => {
+    const { ana, ben, server } = createSong([['a']]);
+    typeText(ben, 'l0', 'changed\nadded');
+    await ben.sync();
+    commands.deleteSection(ana.lyrics, 's0');
+    await ana.sync();
+
+    commands.resolveConflict(ana.lyrics, ana.listConflicts()[0]!, 'local');
+    await ana.sync();
+
+    expect(server.readTexts()).toEqual([['added']]);
+  });
+
   test('only a deleted section that a co-writer added to is reported as kept', async () => {
     const { ana, ben } = createSong([['a'], ['b']]);
     typeText(ben, 'l1', 'b\nadded');

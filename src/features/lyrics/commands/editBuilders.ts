@@ -57,3 +57,7 @@ export function buildSectionInsertEdit({
 export function buildSectionRestoreEdit(id: string): SectionEdit {
   return { type: 'section', id, isDeleted: false };
 }
+
+export function buildSectionDeleteEdit(id: string): SectionEdit {
+  return { type: 'section', id, isDeleted: true };
+}

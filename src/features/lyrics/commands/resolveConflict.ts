@@ -7,7 +7,7 @@ import {
   type Line,
   type LyricEdit,
 } from '@couplet/domain';
-import { union, uniqBy } from 'es-toolkit';
+import { isSubset, union, uniqBy } from 'es-toolkit';
 
 import {
   groupRejectedEntries,
@@ -23,9 +23,10 @@ import {
   buildDeleteEdit,
   buildInsertEdit,
   buildRestoreEdit,
+  buildSectionDeleteEdit,
   buildSectionRestoreEdit,
 } from './editBuilders';
-import { findIndexById, listSectionLines, createLinesAt } from './structure';
+import { findIndexById, getOutline, listSectionLines, createLinesAt } from './structure';
 
 /** Restores the deleted sections that the groups need, with the lines that went with them. */
 function buildSectionRestores(lyrics: Lyrics, groups: EditGroup[]): EditGroup[] {
@@ -47,11 +48,18 @@ function buildSectionRestores(lyrics: Lyrics, groups: EditGroup[]): EditGroup[] 
     ]);
 }
 
+/** The server keeps a deleted section for its changed lines, so it goes with the last of them. */
+function buildEmptiedSectionDeletes(lyrics: Lyrics, lineIds: string[]): EditGroup[] {
+  return getOutline(lyrics)
+    .filter((section) => section.lineIds.length > 0 && isSubset(lineIds, section.lineIds))
+    .map(({ id }) => [buildSectionDeleteEdit(id)]);
+}
+
 /** Sends the rejected edits again, now from the revs that the writer has seen. */
 function buildLocalChoice(
   lyrics: Lyrics,
   { entries }: ConflictEntries,
-  { lineIds, remoteRevByLineId }: LyricConflict
+  { kind, lineIds, remoteRevByLineId }: LyricConflict
 ): EditGroup[] {
   const { stored } = lyrics.view.getState();
   const textEdits = listLineEdits(entries.flatMap(({ group }) => group)).filter(
@@ -73,6 +81,9 @@ function buildLocalChoice(
     ...[...lineRestores, ...rejectedGroups].map((group) =>
       replaceBaseRevs(group, (id) => remoteRevByLineId[id] ?? NO_BASE_REV)
     ),
+    ...(kind === 'deleteAgainstChange'
+      ? buildEmptiedSectionDeletes(lyrics, lineIds)
+      : []),
   ];
 }
 

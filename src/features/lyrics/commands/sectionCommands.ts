@@ -3,7 +3,7 @@ import { generatePositionAt, type SectionKind } from '@couplet/domain';
 import type { Lyrics } from '../stores/Lyrics';
 import type { CommandResult } from '../types';
 import { commitGroups, UNCHANGED } from './commit';
-import { buildDeleteEdit } from './editBuilders';
+import { buildDeleteEdit, buildSectionDeleteEdit } from './editBuilders';
 import {
   buildSectionGroups,
   findIndexById,
@@ -78,6 +78,6 @@ export function deleteSection(lyrics: Lyrics, sectionId: string): CommandResult 
   }
   return commitGroups(lyrics, [
     ...listSectionLines(lyrics, sectionId).map((line) => [buildDeleteEdit(line)]),
-    [{ type: 'section', id: sectionId, isDeleted: true }],
+    [buildSectionDeleteEdit(sectionId)],
   ]);
 }
