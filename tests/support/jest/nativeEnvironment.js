@@ -1,3 +1,5 @@
+const { Agent } = require('node:http');
+
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
 
@@ -10,6 +12,10 @@ const NETWORK_GLOBAL_NAMES = [
   'URL',
   'URLSearchParams',
 ];
+
+// The emulator closes each connection without a `Connection: close` header. A request on a
+// reused socket therefore fails, and WebChannel then backs off for 5 to 15 seconds.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 /**
  * Lets Firestore use WebChannel, as on a phone. Its Node build uses gRPC, on which the emulator
