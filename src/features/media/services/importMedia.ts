@@ -12,7 +12,12 @@ import {
 import { TimeoutError } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type ImageResult,
+} from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
 import { i18n } from '@/lib/i18n';
@@ -117,8 +122,9 @@ async function encodeImage(
   { uri, width, height }: ImagePickerAsset,
   format: SaveFormat
 ): Promise<ImageResult | null> {
+  const context = ImageManipulator.manipulate(uri);
+  let image: ImageRef | undefined;
   try {
-    const context = ImageManipulator.manipulate(uri);
     if (Math.max(width, height) > MAX_IMAGE_EDGE_PIXELS) {
       context.resize(
         width > height
@@ -126,11 +132,15 @@ async function encodeImage(
           : { height: MAX_IMAGE_EDGE_PIXELS }
       );
     }
-    const image = await context.renderAsync();
+    image = await context.renderAsync();
     return await image.saveAsync({ format, compress: JPEG_QUALITY });
   } catch (error) {
     console.warn(`image ${uri} could not be decoded`, error);
     return null;
+  } finally {
+    // Both hold native bitmaps, which otherwise stay allocated until a garbage collection.
+    context.release();
+    image?.release();
   }
 }
 
