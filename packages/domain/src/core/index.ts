@@ -1,4 +1,5 @@
 export * from './callableContract';
+export * from './digits';
 export * from './errors';
 export * from './identifiers';
 export * from './limits';

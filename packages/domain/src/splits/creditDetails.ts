@@ -1,8 +1,7 @@
 import { sum } from 'es-toolkit';
 import { object, string } from 'yup';
 
-import { LIMITS } from '../core';
-import { convertToAsciiDigits } from './digits';
+import { convertToAsciiDigits, LIMITS } from '../core';
 
 /** Performing rights organizations. */
 export const PRO_NAMES = [

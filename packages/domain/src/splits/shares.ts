@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
 
-import { convertToAsciiDigits } from './digits';
+import { convertToAsciiDigits } from '../core';
 import type { SharesByMemberId } from './types';
 
 export const TOTAL_BASIS_POINTS = 10_000;

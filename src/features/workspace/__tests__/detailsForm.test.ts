@@ -11,7 +11,7 @@ const VALUES: DetailsFormValues = {
   genre: 'folk',
 };
 
-test.each([' 92 ', '92 BPM', '092', '９２'])('reads the BPM %j as 92', (bpm) => {
+test.each([' 92 ', '92 BPM', '092', '９２', '٩٢'])('reads the BPM %j as 92', (bpm) => {
   expect(getDetailsChanges(VALUES, { ...VALUES, bpm })).toEqual({ bpm: 92 });
 });
 

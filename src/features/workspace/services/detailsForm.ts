@@ -1,4 +1,5 @@
 import {
+  convertToAsciiDigits,
   LIMITS,
   projectChangesSchema,
   titleSchema,
@@ -13,9 +14,9 @@ export type DetailsFormValues = Omit<ProjectDetails, 'bpm'> & { bpm: string };
 
 const detailsSchema = projectChangesSchema.shape({ title: titleSchema });
 
-/** Accepts " 92 ", "92 bpm" and full-width digits. Empty is `null`; anything else is NaN. */
+/** Accepts " 92 ", "92 bpm" and non-ASCII digits. Empty is `null`; anything else is NaN. */
 function parseBpm(text: string): number | null {
-  const digits = text.normalize('NFKC').replace(/bpm/i, '').trim();
+  const digits = convertToAsciiDigits(text).replace(/bpm/i, '').trim();
   if (digits === '') {
     return null;
   }
