@@ -1,4 +1,3 @@
-import { getFirstName } from '@couplet/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +23,7 @@ export function CowriterCaret({
   offset,
 }: CowriterCaretProps): ReactElement {
   const { t } = useTranslation('composition');
-  const name = getFirstName(writer.displayName);
+  const name = writer.firstName;
   const colorStyle = { backgroundColor: writer.color };
   const index = LOW_SURROGATE.test(text.charAt(offset)) ? offset + 1 : offset;
   return (

@@ -1,4 +1,4 @@
-import { getFirstName, type Project } from '@couplet/domain';
+import type { Project } from '@couplet/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +33,7 @@ export function PresenceBar({ project }: { project: Project }): ReactElement {
     const [firstWriter] = writers;
     if (!firstWriter) return t('presence.alone');
     return writers.length === 1
-      ? t(`presence.${activity}One`, { name: getFirstName(firstWriter.displayName) })
+      ? t(`presence.${activity}One`, { name: firstWriter.firstName })
       : t(`presence.${activity}Many`, { total: writers.length });
   }
 

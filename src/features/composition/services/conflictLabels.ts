@@ -1,4 +1,4 @@
-import { getFirstName, LIMITS } from '@couplet/domain';
+import { LIMITS } from '@couplet/domain';
 
 import { getOutline, type LyricConflict, type Lyrics } from '@/features/lyrics';
 import { getSectionLabel, type Writer } from '@/features/project';
@@ -17,9 +17,7 @@ function getLocationLabel(lyrics: Lyrics, [lineId = '']: readonly string[]): str
 }
 
 export function getWriterName(writer: Writer | null): string {
-  return writer
-    ? getFirstName(writer.displayName)
-    : i18n.t('conflict.someone', { ns: 'composition' });
+  return writer?.firstName ?? i18n.t('conflict.someone', { ns: 'composition' });
 }
 
 function getCauseLabel(conflict: LyricConflict, remoteWriter: Writer | null): string {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MiniPlayer } from '@/features/media';
+import { getWriter } from '@/features/project';
 import { getLoadedData } from '@/lib/queries';
 
 import { useMoodBoard } from '../hooks/useMoodBoard';
-import { getCreditName } from '../services/creditName';
 
 interface DockedPlayerProps {
   project: Project;
@@ -18,7 +18,7 @@ export function DockedPlayer({ project, style }: DockedPlayerProps): ReactElemen
   const track = getLoadedData(useMoodBoard(project))?.mainTrack;
   return track ? (
     <View style={style}>
-      <MiniPlayer asset={track} ownerName={getCreditName(project, track.ownerId)} />
+      <MiniPlayer asset={track} ownerName={getWriter(project, track.ownerId).firstName} />
     </View>
   ) : null;
 }

@@ -9,10 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { MediaStatusLine, TrackPlayer, type MediaPicker } from '@/features/media';
-import { ProjectCover } from '@/features/project';
+import { getWriter, ProjectCover } from '@/features/project';
 import { useSession } from '@/lib/session';
 
-import { getCreditName } from '../services/creditName';
 import type { OpenDialog } from './boardDialogs';
 
 interface MainTrackCardProps {
@@ -28,7 +27,7 @@ export function MainTrackCard({
 }: MainTrackCardProps): ReactElement {
   const { t } = useTranslation('moodboard');
   const isOwnTrack = useSession().uid === track.ownerId;
-  const ownerName = getCreditName(project, track.ownerId);
+  const ownerName = getWriter(project, track.ownerId).firstName;
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>

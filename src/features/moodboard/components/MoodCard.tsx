@@ -16,7 +16,6 @@ import { getWriter } from '@/features/project';
 import { formatDuration } from '@/lib/media';
 
 import type { BoardEntry } from '../hooks/useMoodBoard';
-import { getCreditName } from '../services/creditName';
 import { getEntryTitle } from '../services/entryTitle';
 import type { OpenDialog } from './boardDialogs';
 
@@ -65,7 +64,7 @@ function ImageCard({
   const { t } = useTranslation('moodboard');
   const { project, entry, onOpenDialog } = cardProps;
   const uri = useImageUri(asset);
-  const ownerName = getCreditName(project, asset.ownerId);
+  const ownerName = getWriter(project, asset.ownerId).firstName;
   const aspectRatio = clamp(asset.aspectRatio ?? 1, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   return (
     <Card style={styles.card}>
@@ -113,7 +112,10 @@ function ClipContent({
           {formatDuration(asset.durationSeconds ?? 0)}
         </Text>
       </View>
-      <MediaStatusLine asset={asset} ownerName={getCreditName(project, asset.ownerId)} />
+      <MediaStatusLine
+        asset={asset}
+        ownerName={getWriter(project, asset.ownerId).firstName}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { getInitials, type Project } from '@couplet/domain';
+import { getFirstName, getInitials, type Project } from '@couplet/domain';
 
 import { COLORS, getWriterColor } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
@@ -7,6 +7,8 @@ import { i18n } from '@/lib/i18n';
 export interface Writer {
   id: string;
   displayName: string;
+  /** All of "Former member" for a deleted account. */
+  firstName: string;
   initials: string;
   color: string;
 }
@@ -21,6 +23,7 @@ export function getWriter(
   return {
     id: uid,
     displayName,
+    firstName: participant ? getFirstName(displayName) : displayName,
     initials: getInitials(displayName),
     color: participant ? getWriterColor(participant.colorIndex) : COLORS.textSecondary,
   };

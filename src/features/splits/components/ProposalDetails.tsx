@@ -5,13 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card, ListGroup, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { getWriter } from '@/features/project';
 import { useSession } from '@/lib/session';
 
-import {
-  getWriterFirstName,
-  listWriterShares,
-  type WriterShare,
-} from '../services/splitLabels';
+import { listWriterShares, type WriterShare } from '../services/splitLabels';
 import { ShareBar } from './ShareBar';
 import { ShareRow } from './ShareRow';
 
@@ -64,7 +61,7 @@ export function ProposalDetails({
             {proposal.proposedBy === uid
               ? t('note.own')
               : t('note.other', {
-                  name: getWriterFirstName(project, proposal.proposedBy),
+                  name: getWriter(project, proposal.proposedBy).firstName,
                 })}
           </Text>
           <Text selectable>{proposal.note}</Text>

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { getWriter } from '@/features/project';
 import { formatDateTime } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 
-import { getStatusLabel, getWriterFirstName } from '../services/splitLabels';
+import { getStatusLabel } from '../services/splitLabels';
 
 export function SplitHeadline({
   project,
@@ -22,7 +23,7 @@ export function SplitHeadline({
   const { number, proposedBy, createdAt } = latestProposal;
   const status = getSplitStatus(latestProposal);
   const origin = t(number === 1 ? 'proposed.first' : 'proposed.change', {
-    name: proposedBy === uid ? t('common:you') : getWriterFirstName(project, proposedBy),
+    name: proposedBy === uid ? t('common:you') : getWriter(project, proposedBy).firstName,
     time: formatDateTime(createdAt),
   });
   return (

@@ -65,7 +65,7 @@ function ShareSummary({
       <View style={[styles.legend, shares.length <= 3 && styles.spreadLegend]}>
         {shares.map((share) => (
           <Text key={share.writer.id} variant="small" tone="secondary" isTabular>
-            {formatNamedShare(project, share)}
+            {formatNamedShare(share)}
           </Text>
         ))}
       </View>

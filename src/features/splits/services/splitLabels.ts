@@ -1,6 +1,5 @@
 import {
   formatShare,
-  getFirstName,
   getSplitStatus,
   listPendingApproverIds,
   type Project,
@@ -35,29 +34,18 @@ export function getWriterName({ id, displayName }: Writer, ownId: string): strin
   return id === ownId ? i18n.t('you') : displayName;
 }
 
-/** A deleted account has no first name: it stays "Former member". */
-export function getWriterFirstName(project: Project, uid: string): string {
-  const { displayName } = getWriter(project, uid);
-  return uid in project.participants ? getFirstName(displayName) : displayName;
-}
-
 /** "Tess 40%" */
-export function formatNamedShare(
-  project: Project,
-  { writer, basisPoints }: WriterShare
-): string {
+export function formatNamedShare({ writer, basisPoints }: WriterShare): string {
   return i18n.t('namedShare', {
     ns: 'splits',
-    name: getWriterFirstName(project, writer.id),
+    name: writer.firstName,
     share: basisPoints / 100,
   });
 }
 
 /** "Tess 40% · Idris 60%" */
 export function formatShareList(project: Project, proposal: SplitProposal): string {
-  return listWriterShares(project, proposal)
-    .map((share) => formatNamedShare(project, share))
-    .join(' · ');
+  return listWriterShares(project, proposal).map(formatNamedShare).join(' · ');
 }
 
 export function getStatusLabel(latestProposal: SplitProposal | undefined): string {
