@@ -37,6 +37,7 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextInput } from './TextInput';
 export { showErrorToast } from './toasts/showErrorToast';
+export { showUndoToast } from './toasts/showUndoToast';
 export { ToastHost } from './toasts/ToastHost';
 export { showToast } from './toasts/toastStore';
 export { Touchable } from './Touchable';

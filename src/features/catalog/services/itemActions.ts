@@ -1,7 +1,7 @@
 import type { CatalogItem, Folder } from '@couplet/domain';
 import { router } from 'expo-router';
 
-import { showToast } from '@/components/ui';
+import { showUndoToast } from '@/components/ui';
 import {
   deleteProject,
   duplicateProject,
@@ -12,10 +12,6 @@ import { i18n } from '@/lib/i18n';
 import type { Session } from '@/lib/session';
 
 import { deleteFolder, moveProject, saveFolder } from './filing';
-
-function showUndoToast(message: string, undo: () => void): void {
-  showToast({ message, action: { label: i18n.t('actions.undo'), onPress: undo } });
-}
 
 export function openProject(projectId: string): void {
   router.navigate(`/project/${projectId}`);

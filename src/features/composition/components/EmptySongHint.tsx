@@ -2,8 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, showToast } from '@/components/ui';
-import { getErrorMessage } from '@/lib/i18n';
+import { Button, EmptyState, showErrorToast } from '@/components/ui';
 
 import { useEditorContext } from '../hooks/EditorContext';
 import { pasteFromClipboard } from '../services/editorCommands';
@@ -13,9 +12,7 @@ export function EmptySongHint(): ReactElement {
   const { editor } = useEditorContext();
 
   function handlePaste(): void {
-    pasteFromClipboard(editor).catch((error: unknown) =>
-      showToast({ message: getErrorMessage(error), tone: 'error' })
-    );
+    pasteFromClipboard(editor).catch(showErrorToast);
   }
 
   return (

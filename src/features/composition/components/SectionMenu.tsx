@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, showToast, type SheetAction } from '@/components/ui';
+import { ActionSheet, showUndoToast, type SheetAction } from '@/components/ui';
 import {
   captureUndo,
   deleteSection,
@@ -29,7 +29,7 @@ interface SectionMenuProps {
 }
 
 export function SectionMenu({ sectionId, onClose }: SectionMenuProps): ReactElement {
-  const { t } = useTranslation(['composition', 'common']);
+  const { t } = useTranslation('composition');
   const { lyrics } = useEditorContext().editor;
   const outline = useLyricOutline(lyrics);
   const [kindTarget, setKindTarget] = useState<OutlineSection | null>(null);
@@ -43,13 +43,9 @@ export function SectionMenu({ sectionId, onClose }: SectionMenuProps): ReactElem
   function handleDelete(target: OutlineSection): void {
     if (deleteSection(lyrics, target.id).status !== 'applied') return;
     const undoDelete = captureUndo(lyrics);
-    showToast({
-      message: t('section.deleted', { section: getSectionLabel(target) }),
-      action: {
-        label: t('common:actions.undo'),
-        onPress: () => reportLimit(undoDelete()),
-      },
-    });
+    showUndoToast(t('section.deleted', { section: getSectionLabel(target) }), () =>
+      reportLimit(undoDelete())
+    );
   }
 
   function listActions(target: OutlineSection): SheetAction[] {

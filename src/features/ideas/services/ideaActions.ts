@@ -1,7 +1,7 @@
 import { LIMITS, type Idea } from '@couplet/domain';
 import { router } from 'expo-router';
 
-import { showToast } from '@/components/ui';
+import { showToast, showUndoToast } from '@/components/ui';
 import { getPlayer } from '@/features/media';
 import { i18n } from '@/lib/i18n';
 import type { Session } from '@/lib/session';
@@ -58,8 +58,5 @@ export function showAudioNotCopied(error: unknown): void {
 export function deleteIdea(session: Session, idea: Idea): void {
   getPlayer(session).pause();
   saveIdea(session, { ...idea, deletedAt: Date.now() });
-  showToast({
-    message: i18n.t('detail.deleted', { ns: 'ideas' }),
-    action: { label: i18n.t('actions.undo'), onPress: () => saveIdea(session, idea) },
-  });
+  showUndoToast(i18n.t('detail.deleted', { ns: 'ideas' }), () => saveIdea(session, idea));
 }

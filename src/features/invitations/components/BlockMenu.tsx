@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, showToast } from '@/components/ui';
+import { ActionSheet, IconButton, showUndoToast } from '@/components/ui';
 import { useSession } from '@/lib/session';
 
 import {
@@ -20,20 +20,14 @@ interface BlockMenuProps {
 }
 
 export function BlockMenu({ target, label, variant }: BlockMenuProps): ReactElement {
-  const { t } = useTranslation(['invitations', 'common']);
+  const { t } = useTranslation('invitations');
   const session = useSession();
   const [isOpen, setIsOpen] = useState(false);
   const name = target.displayName;
 
   function blockTarget(): void {
     blockProfile(session, target);
-    showToast({
-      message: t('block.blocked', { name }),
-      action: {
-        label: t('common:actions.undo'),
-        onPress: () => unblockProfile(session, target.id),
-      },
-    });
+    showUndoToast(t('block.blocked', { name }), () => unblockProfile(session, target.id));
   }
 
   return (

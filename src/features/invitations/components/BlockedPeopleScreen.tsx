@@ -14,7 +14,7 @@ import {
   LoadableView,
   Screen,
   ScreenHeader,
-  showToast,
+  showUndoToast,
   Text,
 } from '@/components/ui';
 import { COLORS, SPACING } from '@/constants/theme';
@@ -29,19 +29,13 @@ import {
 } from '../services/blockedProfiles';
 
 function BlockedProfileRow({ profile }: { profile: BlockedProfile }): ReactElement {
-  const { t } = useTranslation(['invitations', 'common']);
+  const { t } = useTranslation('invitations');
   const session = useSession();
   const name = profile.displayName;
 
   function unblockWithUndo(): void {
     unblockProfile(session, profile.id);
-    showToast({
-      message: t('block.unblocked', { name }),
-      action: {
-        label: t('common:actions.undo'),
-        onPress: () => blockProfile(session, profile),
-      },
-    });
+    showUndoToast(t('block.unblocked', { name }), () => blockProfile(session, profile));
   }
 
   return (

@@ -7,7 +7,7 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { showToast, type SheetAction } from '@/components/ui';
+import { showUndoToast, type SheetAction } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
 import type { Session } from '@/lib/session';
@@ -66,13 +66,7 @@ function requestRemoval(
     return;
   }
   removeMoodItem(session, project.id, item.id, null);
-  showToast({
-    message: t('removal.done'),
-    action: {
-      label: t('common:actions.undo'),
-      onPress: () => saveMoodItem(session, project.id, item),
-    },
-  });
+  showUndoToast(t('removal.done'), () => saveMoodItem(session, project.id, item));
 }
 
 /** Offers only what the server accepts from this user. */

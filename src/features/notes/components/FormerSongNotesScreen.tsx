@@ -15,7 +15,7 @@ import {
   LoadableView,
   Screen,
   ScreenHeader,
-  showToast,
+  showUndoToast,
   Text,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -26,19 +26,15 @@ import { useFormerSongNotes } from '../hooks/useFormerSongNotes';
 import { saveNoteBody } from '../services/privateNotes';
 
 function NoteCard({ note }: { note: PrivateNote }): ReactElement {
-  const { t } = useTranslation(['notes', 'common']);
+  const { t } = useTranslation('notes');
   const session = useSession();
   const project = { id: note.id, title: note.projectTitle };
 
   const deleteNote = (): void => {
     saveNoteBody(session, project, { baseBody: note.body, body: '' });
-    showToast({
-      message: t('formerSongs.deleted'),
-      action: {
-        label: t('common:actions.undo'),
-        onPress: () => saveNoteBody(session, project, { baseBody: '', body: note.body }),
-      },
-    });
+    showUndoToast(t('formerSongs.deleted'), () =>
+      saveNoteBody(session, project, { baseBody: '', body: note.body })
+    );
   };
 
   return (
