@@ -1,3 +1,5 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 /** The states of data that opens from the phone's copy and then follows the server. */
 export type Loadable<Data> =
   | { status: 'loading' }
@@ -6,6 +8,19 @@ export type Loadable<Data> =
   | { status: 'error'; error: unknown; retry: () => void }
   /** `isLive` is false until the server has confirmed the phone's copy. */
   | { status: 'ready'; data: Data; isLive: boolean };
+
+/** The state of a one-time query that has no data yet. */
+export function getUnloadedState(
+  { error, refetch }: Pick<UseQueryResult, 'error' | 'refetch'>,
+  isOnline: boolean
+): Loadable<never> {
+  if (!isOnline) {
+    return { status: 'offline' };
+  }
+  return error
+    ? { status: 'error', error, retry: () => void refetch() }
+    : { status: 'loading' };
+}
 
 export function mapLoadable<Data, MappedData>(
   loadable: Loadable<Data>,

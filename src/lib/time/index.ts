@@ -1,1 +1,2 @@
 export * from './useCurrentTime';
+export * from './useDebouncedValue';

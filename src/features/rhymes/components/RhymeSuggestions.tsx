@@ -5,11 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, Text, Touchable } from '@/components/ui';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
+import { useDebouncedValue } from '@/lib/time';
 
 import { useRhymeTarget, type RhymeContext } from '../hooks/useRhymeTarget';
-import { useSettledWord } from '../hooks/useSettledWord';
 import { RhymeChips } from './RhymeChips';
 import { StripCaption } from './StripCaption';
+
+/** Keeps a word that is being typed from being looked up at every letter. */
+const LOOKUP_DEBOUNCE_MS = 250;
 
 interface RhymeSuggestionsProps extends RhymeContext {
   onInsert: (word: string) => void;
@@ -19,7 +22,7 @@ export function RhymeSuggestions(props: RhymeSuggestionsProps): ReactElement {
   const { dictionary, onInsert } = props;
   const { t } = useTranslation('rhymes');
   const { word: targetWord, choices, selectWord } = useRhymeTarget(props);
-  const word = useSettledWord(targetWord);
+  const word = useDebouncedValue(targetWord, LOOKUP_DEBOUNCE_MS);
   const [isChoosing, setIsChoosing] = useState(false);
 
   const insertRhyme = useCallback(

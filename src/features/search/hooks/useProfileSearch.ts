@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import { useBlockedProfileIds } from '@/features/invitations';
-import { mapLoadable, type Loadable } from '@/lib/queries';
+import { getUnloadedState, mapLoadable, type Loadable } from '@/lib/queries';
 import { useIsOnline, useSession } from '@/lib/session';
+import { useDebouncedValue } from '@/lib/time';
 
 import {
   fetchSearchPage,
@@ -28,15 +28,6 @@ export interface SearchResults {
   refresh: () => Promise<unknown>;
 }
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
-
 function getContinuation(
   pages: SearchPage[],
   hasFailed: boolean
@@ -51,7 +42,8 @@ export function useProfileSearch({ text, tags }: SearchFilter): Loadable<SearchR
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const blockedIds = useBlockedProfileIds();
-  const filter = normalizeSearchFilter({ text: useDebouncedText(text), tags });
+  const debouncedText = useDebouncedValue(text, TYPING_DEBOUNCE_MS);
+  const filter = normalizeSearchFilter({ text: debouncedText, tags });
 
   const query = useInfiniteQuery({
     queryKey: QUERY_KEYS.profileSearch(filter),
@@ -68,10 +60,7 @@ export function useProfileSearch({ text, tags }: SearchFilter): Loadable<SearchR
   });
 
   if (!query.data) {
-    if (!isOnline) return { status: 'offline' };
-    return query.isError
-      ? { status: 'error', error: query.error, retry: () => void query.refetch() }
-      : { status: 'loading' };
+    return getUnloadedState(query, isOnline);
   }
   const { pages } = query.data;
   return mapLoadable(blockedIds, (ids) => ({

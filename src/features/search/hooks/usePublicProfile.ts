@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import type { Loadable } from '@/lib/queries';
+import { getUnloadedState, type Loadable } from '@/lib/queries';
 import { useIsOnline, useSession } from '@/lib/session';
 
 import { fetchPublicProfile, type PublicProfile } from '../services/profileSearch';
@@ -11,7 +11,7 @@ import { findCachedProfile } from '../services/searchCache';
 export function usePublicProfile(profileId: string): Loadable<PublicProfile | null> {
   const session = useSession();
   const isOnline = useIsOnline();
-  const { data, error, isFetched, refetch } = useQuery({
+  const query = useQuery({
     queryKey: QUERY_KEYS.publicProfile(profileId),
     queryFn: () => fetchPublicProfile(session, profileId),
     initialData: () => findCachedProfile(session.queryClient, profileId),
@@ -19,13 +19,7 @@ export function usePublicProfile(profileId: string): Loadable<PublicProfile | nu
     enabled: isOnline,
   });
 
-  if (data !== undefined) {
-    return { status: 'ready', data, isLive: isFetched && !error };
-  }
-  if (!isOnline) {
-    return { status: 'offline' };
-  }
-  return error
-    ? { status: 'error', error, retry: () => void refetch() }
-    : { status: 'loading' };
+  return query.data === undefined
+    ? getUnloadedState(query, isOnline)
+    : { status: 'ready', data: query.data, isLive: query.isFetched && !query.error };
 }

@@ -3,7 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import { useIsProjectOnServer } from '@/features/project';
-import { mapLoadable, useLiveQuery, type Loadable } from '@/lib/queries';
+import {
+  getUnloadedState,
+  mapLoadable,
+  useLiveQuery,
+  type Loadable,
+} from '@/lib/queries';
 import { useIsOnline, useSession } from '@/lib/session';
 
 import { defineVersionsQuery, fetchVersionLyrics } from '../services/versions';
@@ -25,7 +30,7 @@ export function useVersionLyrics(
 ): Loadable<LyricSection[]> {
   const session = useSession();
   const isOnline = useIsOnline();
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: QUERY_KEYS.document(
       COLLECTIONS.versionSnapshots(projectId).path,
       versionId
@@ -35,9 +40,7 @@ export function useVersionLyrics(
     staleTime: Infinity,
     gcTime: 0,
   });
-  if (data) return { status: 'ready', data, isLive: true };
-  if (!isOnline) return { status: 'offline' };
-  return error
-    ? { status: 'error', error, retry: () => void refetch() }
-    : { status: 'loading' };
+  return query.data
+    ? { status: 'ready', data: query.data, isLive: true }
+    : getUnloadedState(query, isOnline);
 }
