@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 
 import { assertSignedIn, getDocumentRef } from '@/lib/firebase';
 import {
+  readPendingPayloads,
   usePendingPayloads,
   useSession,
   type Session,
   type SessionMutation,
 } from '@/lib/session';
-import { selectPayloads } from '@/lib/sync';
 
 import { defineLiveCollection, readCachedData, writeCachedListItem } from './liveQueries';
 import { overlayQueuedWrites, type Loadable } from './loadable';
@@ -91,7 +91,7 @@ export function readOwnDocuments<Document extends StoredDocument>(
 ): Document[] {
   return overlayWrites(
     readCachedData(session, defineLiveCollection(getCollection(session.uid))) ?? [],
-    selectPayloads(session.mutationQueue.store.getState().pendingMutations, mutation)
+    readPendingPayloads(session, mutation)
   );
 }
 

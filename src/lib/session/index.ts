@@ -1,4 +1,5 @@
 export * from './createSession';
 export * from './hooks';
+export * from './readPendingPayloads';
 export * from './SessionProvider';
 export * from './types';

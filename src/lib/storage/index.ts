@@ -1,2 +1,3 @@
 export * from './createJsonStorage';
+export * from './readValues';
 export * from './types';

@@ -3,7 +3,7 @@ import { omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TransferOptions } from '@/lib/media';
-import type { JsonStorage } from '@/lib/storage';
+import { readValues, type JsonStorage } from '@/lib/storage';
 
 const KEY_PREFIX = 'media/uploads/';
 /** More than one, so that a photo does not wait behind a long track. */
@@ -37,11 +37,8 @@ export class UploadQueue {
     private readonly uploadAsset: UploadFunction
   ) {
     this.store = createStore(() => ({}));
-    for (const key of storage.listKeys(KEY_PREFIX)) {
-      const asset = storage.read<MediaAsset>(key);
-      if (asset) {
-        this.setStatus(asset, { state: 'local' });
-      }
+    for (const asset of readValues<MediaAsset>(storage, KEY_PREFIX)) {
+      this.setStatus(asset, { state: 'local' });
     }
   }
 

@@ -1,7 +1,7 @@
 import type { MediaFile } from '@couplet/domain';
 import { orderBy } from 'es-toolkit';
 
-import type { JsonStorage } from '@/lib/storage';
+import { readValues, type JsonStorage } from '@/lib/storage';
 
 const KEY_PREFIX = 'media/downloads/';
 
@@ -30,9 +30,7 @@ export function removeDownloadEntry(storage: JsonStorage, id: string): void {
 
 /** The least recently used downloads, without which the rest fit MAX_DOWNLOADED_BYTE_COUNT. */
 export function listExcessDownloads(storage: JsonStorage): DownloadEntry[] {
-  const entries = storage
-    .listKeys(KEY_PREFIX)
-    .flatMap((key) => storage.read<DownloadEntry>(key) ?? []);
+  const entries = readValues<DownloadEntry>(storage, KEY_PREFIX);
   let totalByteCount = 0;
   return orderBy(entries, ['accessedAt'], ['desc']).filter(({ byteCount }) => {
     totalByteCount += byteCount;

@@ -2,8 +2,7 @@ import { buildMediaAsset, type MediaAsset, type MediaFile } from '@couplet/domai
 
 import { assertSignedIn } from '@/lib/firebase';
 import { deleteOwnDocument, saveOwnDocument } from '@/lib/queries';
-import type { Session, SessionMutation } from '@/lib/session';
-import { selectPayloads } from '@/lib/sync';
+import { readPendingPayloads, type Session, type SessionMutation } from '@/lib/session';
 
 import { PRIVATE_ASSETS, readPrivateAsset } from './assetCollections';
 import { removeLocalCopy } from './localMedia';
@@ -12,15 +11,13 @@ import { createMediaAssetMutation } from './sharedAssets';
 import { getUploadQueue } from './uploads';
 
 /** Queued copies of the asset into projects need its object, so they are sent first. */
-async function flushQueuedCopies(
-  { mutationQueue }: Session,
-  assetId: string
-): Promise<void> {
-  const { pendingMutations } = mutationQueue.store.getState();
-  const copies = selectPayloads(pendingMutations, createMediaAssetMutation).filter(
+async function flushQueuedCopies(session: Session, assetId: string): Promise<void> {
+  const copies = readPendingPayloads(session, createMediaAssetMutation).filter(
     ({ privateAssetId }) => privateAssetId === assetId
   );
-  await Promise.all(copies.map(({ projectId }) => mutationQueue.flush(projectId)));
+  await Promise.all(
+    copies.map(({ projectId }) => session.mutationQueue.flush(projectId))
+  );
 }
 
 export const removePrivateMediaMutation: SessionMutation<{ assetId: string }> = {

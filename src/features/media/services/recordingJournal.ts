@@ -1,6 +1,7 @@
 import type { MediaFile } from '@couplet/domain';
 
 import type { Session } from '@/lib/session';
+import { readValues } from '@/lib/storage';
 
 import { getLocalUri, getMediaFileName, removeLocalCopy } from './localMedia';
 import { probeDurationSeconds } from './nativeAudio';
@@ -110,10 +111,7 @@ export async function recoverRecordings(
   session: Session,
   onRecovered: (file: MediaFile) => void
 ): Promise<number> {
-  const { storage } = session;
-  const entries = storage
-    .listKeys(KEY_PREFIX)
-    .flatMap((key) => storage.read<JournalEntry>(key) ?? []);
+  const entries = readValues<JournalEntry>(session.storage, KEY_PREFIX);
   let discardedCount = 0;
   for (const entry of entries) {
     try {

@@ -16,8 +16,7 @@ import {
   writeCachedData,
   type LiveQuery,
 } from '@/lib/queries';
-import type { Session, SessionMutation } from '@/lib/session';
-import { selectPayloads } from '@/lib/sync';
+import { readPendingPayloads, type Session, type SessionMutation } from '@/lib/session';
 
 import { applyBoardChanges, type BoardChange } from './boardChanges';
 
@@ -96,8 +95,7 @@ export function selectProjectChanges(
 
 /** The phone's copy with queued changes applied, in board order. */
 export function readMoodItems(session: Session, projectId: string): MoodItem[] {
-  const { pendingMutations } = session.mutationQueue.store.getState();
-  const queuedChanges = selectPayloads(pendingMutations, changeMoodBoardMutation);
+  const queuedChanges = readPendingPayloads(session, changeMoodBoardMutation);
   return readItemsAfter(
     session,
     projectId,

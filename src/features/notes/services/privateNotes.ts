@@ -16,8 +16,7 @@ import {
   writeCachedData,
   type LiveQuery,
 } from '@/lib/queries';
-import type { Session, SessionMutation } from '@/lib/session';
-import { selectPayloads } from '@/lib/sync';
+import { readPendingPayloads, type Session, type SessionMutation } from '@/lib/session';
 
 /** Keystrokes coalesce in the queue during this pause, which bounds the write rate. */
 const WRITE_INTERVAL_MS = 800;
@@ -105,12 +104,8 @@ export function appendToPrivateNote(
   project: NoteSubject,
   text: string
 ): boolean {
-  const { pendingMutations } = session.mutationQueue.store.getState();
   const baseBody =
-    findQueuedBody(
-      selectPayloads(pendingMutations, savePrivateNoteMutation),
-      project.id
-    ) ??
+    findQueuedBody(readPendingPayloads(session, savePrivateNoteMutation), project.id) ??
     readCachedData(session, defineNoteQuery(session.uid, project.id))?.body ??
     '';
   const body = baseBody === '' ? text : `${baseBody}\n\n${text}`;

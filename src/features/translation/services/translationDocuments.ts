@@ -14,8 +14,7 @@ import {
   writeCachedListItem,
   type LiveQuery,
 } from '@/lib/queries';
-import type { Session, SessionMutation } from '@/lib/session';
-import { selectPayloads } from '@/lib/sync';
+import { readPendingPayloads, type Session, type SessionMutation } from '@/lib/session';
 
 export function defineTranslationsQuery(
   uid: string,
@@ -79,10 +78,9 @@ export function overlayChanges(
 
 /** The phone's copy with queued changes applied. */
 export function readTranslations(session: Session, projectId: string): Translation[] {
-  const { pendingMutations } = session.mutationQueue.store.getState();
   return overlayChanges(
     projectId,
     readCachedData(session, defineTranslationsQuery(session.uid, projectId)) ?? [],
-    selectPayloads(pendingMutations, changeTranslationMutation)
+    readPendingPayloads(session, changeTranslationMutation)
   );
 }
