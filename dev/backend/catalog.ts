@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { COLLECTIONS, type Folder, type Profile, type Project } from '@couplet/domain';
+import {
+  COLLECTIONS,
+  DAY_MS,
+  type Folder,
+  type Profile,
+  type Project,
+} from '@couplet/domain';
 
 import { setStoredDocument } from './documents';
 
@@ -33,5 +39,5 @@ export async function createFolder(
 }
 
 export function getTimeDaysAgo(dayCount: number): number {
-  return Date.now() - dayCount * 24 * 60 * 60 * 1000;
+  return Date.now() - dayCount * DAY_MS;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  buildMembershipAfterJoin,
   COLLECTIONS,
   createProjectCallable,
   type Profile,
@@ -16,19 +17,12 @@ interface CreateProjectOptions extends Partial<Project> {
 
 /** Stores the member document, and returns `project` with the co-writer added. */
 async function addCowriter(project: Project, cowriter: Profile): Promise<Project> {
-  const { id, displayName } = cowriter;
-  const colorIndex = project.memberIds.length;
   await setStoredDocument(COLLECTIONS.members(project.id), {
-    id,
+    id: cowriter.id,
     role: 'cowriter',
     joinedAt: Date.now(),
   });
-  return {
-    ...project,
-    memberIds: [...project.memberIds, id],
-    participantIds: [...project.participantIds, id],
-    participants: { ...project.participants, [id]: { displayName, colorIndex } },
-  };
+  return { ...project, ...buildMembershipAfterJoin(project, cowriter) };
 }
 
 /** Calls `createProject`, then stores the co-writers and other fields without invitations. */

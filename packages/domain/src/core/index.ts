@@ -5,3 +5,4 @@ export * from './identifiers';
 export * from './limits';
 export * from './positions';
 export * from './text';
+export * from './time';

@@ -1,16 +1,19 @@
 import { deburr } from 'es-toolkit';
 
+/** Trims `text` and replaces each run of whitespace with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /**
  * Folds case, accents and whitespace: "  ZOË  Sørensen" becomes "zoe sorensen". It also folds
  * the Greek final sigma, and the apostrophes and hyphens that keyboards substitute.
  */
 export function normalizeSearchText(text: string): string {
-  return deburr(text.normalize('NFKD').toLowerCase())
+  return collapseWhitespace(deburr(text.normalize('NFKD').toLowerCase()))
     .replaceAll('ς', 'σ')
     .replace(/[‘’ʼ]/g, "'")
-    .replace(/[‐–—]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/[‐–—]/g, '-');
 }
 
 /**

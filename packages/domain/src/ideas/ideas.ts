@@ -1,6 +1,6 @@
 import { orderBy, sumBy } from 'es-toolkit';
 
-import { LIMITS, truncateText } from '../core';
+import { collapseWhitespace, LIMITS, truncateText } from '../core';
 import { parseLyrics, type ParsedSection } from '../lyricText';
 import type { MediaFile } from '../media';
 import type { AudioIdea, Idea, TextIdea } from './types';
@@ -43,7 +43,7 @@ export function getIdeaTitle(idea: Idea): string {
     return idea.title;
   }
   const [firstLine = idea.text] = parseLyrics(idea.text).flatMap(({ lines }) => lines);
-  return truncateText(firstLine.replace(/\s+/g, ' '), LIMITS.titleLength).trim();
+  return truncateText(collapseWhitespace(firstLine), LIMITS.titleLength).trim();
 }
 
 /** Newest first. */

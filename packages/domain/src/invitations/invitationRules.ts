@@ -1,8 +1,6 @@
-import { LIMITS } from '../core';
+import { DAY_MS, LIMITS } from '../core';
 import type { Project } from '../project';
 import type { Invitation } from './types';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const INVITE_LINK_VALIDITY_DAYS = 7;
 

@@ -1,5 +1,4 @@
-import { countBy } from 'es-toolkit';
-
+import { numberSections } from '../lyrics/lyricSections';
 import type { SectionKind } from '../lyrics/types';
 import { HEADING_ESCAPE, parseLyrics } from './parseLyrics';
 
@@ -25,14 +24,9 @@ function escapeLyric(text: string): string {
 
 /** Formats a song as plain text that `parseLyrics` reads back. Empty lines are left out. */
 export function formatLyricsAsText(sections: readonly TextSection[]): string {
-  const totalByKind = countBy(sections, (section) => section.kind);
-  const ordinalByKind = new Map<SectionKind, number>();
-
-  return sections
-    .map(({ kind, lines }) => {
-      const ordinal = (ordinalByKind.get(kind) ?? 0) + 1;
-      ordinalByKind.set(kind, ordinal);
-      const suffix = totalByKind[kind] > 1 ? ` ${ordinal}` : '';
+  return numberSections(sections)
+    .map(({ kind, number, lines }) => {
+      const suffix = number === null ? '' : ` ${number}`;
       const lyrics = lines.map((line) => line.text.trim()).filter((text) => text !== '');
       return [`[${HEADING_BY_KIND[kind]}${suffix}]`, ...lyrics.map(escapeLyric)].join(
         '\n'

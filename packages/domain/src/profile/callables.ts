@@ -1,15 +1,14 @@
 import { array, boolean, object, string } from 'yup';
 
-import { defineCallable, LIMITS } from '../core';
+import { collapseWhitespace, defineCallable, LIMITS } from '../core';
 import { handleSchema } from './handles';
 import { GENRES, PROFILE_ROLES, SKILLS, type Profile } from './types';
 
 export const profileFieldsSchema = object({
   displayName: string()
     .transform((value: unknown) =>
-      typeof value === 'string' ? value.replace(/\s+/g, ' ') : value
+      typeof value === 'string' ? collapseWhitespace(value) : value
     )
-    .trim()
     .required()
     .max(LIMITS.displayNameLength),
   handle: handleSchema,

@@ -1,6 +1,4 @@
-import { LIMITS } from '../core';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS, LIMITS } from '../core';
 
 /** A project whose `deletedAt` is at or before the result can no longer be restored. */
 export function getPurgeCutoff(now: number): number {

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../core';
 import type { LyricSection, SectionKind } from '../lyrics';
 import { listWrittenSections } from '../splits';
 import type { TranslatedLine, TranslatedLineById } from './types';
@@ -34,10 +35,6 @@ interface NumberedSection<Line> {
 
 export type SourceSection = NumberedSection<SourceLine>;
 export type TranslatedSection = NumberedSection<LinePair>;
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** FNV-1a. With the source text in its place, the largest song would exceed one document. */
 function hashSourceText(text: string): number {

@@ -1,8 +1,7 @@
 import { omit, partition, pickBy, sortBy } from 'es-toolkit';
 
-import { LIMITS, truncateText } from '../core';
+import { collapseWhitespace, LIMITS, truncateText } from '../core';
 import type { LanguageTag } from './languages';
-import { collapseWhitespace } from './translatedSections';
 import type { TranslatedLine, TranslatedLineById, Translation } from './types';
 
 export type LineChange =

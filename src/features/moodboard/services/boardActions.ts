@@ -1,4 +1,5 @@
 import {
+  generatePositionAt,
   getMediaKind,
   type MediaAsset,
   type MediaFile,
@@ -10,7 +11,6 @@ import { randomUUID } from 'expo-crypto';
 import { addSharedAsset, copyAssetToProject, getPlayer } from '@/features/media';
 import type { Session } from '@/lib/session';
 
-import { getInsertPosition } from './boardChanges';
 import { enqueueBoardChange, readMoodItems } from './boardMutations';
 
 // Every action here works offline.
@@ -22,7 +22,7 @@ type ItemDraft = Pick<MoodItemContent, 'kind' | 'text' | 'url'> &
   Partial<MoodItemContent>;
 
 function getFirstPosition(session: Session, projectId: string): string {
-  return getInsertPosition(readMoodItems(session, projectId), 0);
+  return generatePositionAt(readMoodItems(session, projectId), 0);
 }
 
 /** A draft without an id becomes a new item, at the top of the board. */
@@ -58,7 +58,7 @@ export function moveMoodItem(
   enqueueBoardChange(session, projectId, {
     kind: 'move',
     itemId,
-    position: getInsertPosition(otherItems, targetIndex),
+    position: generatePositionAt(otherItems, targetIndex),
   });
 }
 

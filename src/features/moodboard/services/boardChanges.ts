@@ -2,7 +2,6 @@ import {
   buildMoodItem,
   buildReplacedTrackItem,
   comparePositions,
-  generatePosition,
   type MediaAsset,
   type MoodItem,
   type MoodItemContent,
@@ -91,15 +90,4 @@ export function applyBoardChanges(
     board
   );
   return { mainAudioId, items: [...items].sort(comparePositions) };
-}
-
-/** Returns a position at `targetIndex` among `items`, which are in board order. */
-export function getInsertPosition(
-  items: readonly MoodItem[],
-  targetIndex: number
-): string {
-  const lower = items[targetIndex - 1]?.position ?? null;
-  // Two phones can pick one position, and no position lies between equal ones.
-  const upper = items.slice(targetIndex).find(({ position }) => position !== lower);
-  return generatePosition(lower, upper?.position ?? null);
 }
