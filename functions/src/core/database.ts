@@ -37,6 +37,26 @@ export async function readDocuments<Document>(
   return snapshot.docs.map((document) => document.data());
 }
 
+export function setDocuments<Document extends StoredDocument>(
+  transaction: Transaction,
+  collection: CollectionPath<Document>,
+  documents: readonly Document[]
+): void {
+  for (const document of documents) {
+    transaction.set(getDocumentRef(collection, document.id), document);
+  }
+}
+
+/** Not atomic, and safe to repeat. */
+export async function deleteMatchingDocuments(queries: readonly Query[]): Promise<void> {
+  const snapshots = await Promise.all(queries.map((query) => query.select().get()));
+  const writer = getFirestore().bulkWriter();
+  const deletions = snapshots.flatMap(({ docs }) =>
+    docs.map(({ ref }) => writer.delete(ref))
+  );
+  await Promise.all([...deletions, writer.close()]);
+}
+
 export function runTransaction<Result>(
   update: (transaction: Transaction) => Promise<Result>
 ): Promise<Result> {

@@ -1,12 +1,6 @@
 import { COLLECTIONS } from '@couplet/domain';
-import type { Query } from 'firebase-admin/firestore';
 
-import { getCollectionRef } from '../core';
-
-async function deleteMatchingDocuments(queries: Query[]): Promise<void> {
-  const snapshots = await Promise.all(queries.map((query) => query.select().get()));
-  await Promise.all(snapshots.flatMap(({ docs }) => docs.map(({ ref }) => ref.delete())));
-}
+import { deleteMatchingDocuments, getCollectionRef } from '../core';
 
 /** For a purge: these documents are outside the project's subtree. Safe to repeat. */
 export function deleteProjectInvitations(projectId: string): Promise<void> {

@@ -2,35 +2,22 @@ import {
   buildLyricDocuments,
   buildProject,
   COLLECTIONS,
-  type CollectionPath,
   type duplicateProjectCallable,
   type Profile,
   type Project,
   type RequestOf,
-  type StoredDocument,
 } from '@couplet/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   getCollectionRef,
-  getDocumentRef,
   readActiveProject,
   readDocuments,
   runTransaction,
+  setDocuments,
 } from '../core';
 import { readLyricSections } from '../lyrics';
 import { copyProjectObjects, registerPendingCopy, type ObjectStorage } from '../media';
 import { readCreatedProject, writeNewProject } from './projectCreation';
-
-function createDocuments<Document extends StoredDocument>(
-  transaction: Transaction,
-  collection: CollectionPath<Document>,
-  documents: Document[]
-): void {
-  for (const document of documents) {
-    transaction.create(getDocumentRef(collection, document.id), document);
-  }
-}
 
 export async function duplicateProject(
   objectStorage: ObjectStorage,
@@ -76,10 +63,10 @@ export async function duplicateProject(
       return createdProject;
     }
     writeNewProject(transaction, duplicate);
-    createDocuments(transaction, COLLECTIONS.sections(duplicateId), sections);
-    createDocuments(transaction, COLLECTIONS.lines(duplicateId), lines);
-    createDocuments(transaction, COLLECTIONS.moodItems(duplicateId), moodItems);
-    createDocuments(transaction, COLLECTIONS.sharedMediaAssets(duplicateId), mediaAssets);
+    setDocuments(transaction, COLLECTIONS.sections(duplicateId), sections);
+    setDocuments(transaction, COLLECTIONS.lines(duplicateId), lines);
+    setDocuments(transaction, COLLECTIONS.moodItems(duplicateId), moodItems);
+    setDocuments(transaction, COLLECTIONS.sharedMediaAssets(duplicateId), mediaAssets);
     return duplicate;
   });
   for (const asset of mediaAssets.filter(({ uploadState }) => uploadState !== 'done')) {

@@ -1,7 +1,13 @@
 import { COLLECTIONS, getPurgeCutoff } from '@couplet/domain';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { getCollectionRef, getDocumentRef, readDocument, readDocuments } from '../core';
+import {
+  deleteMatchingDocuments,
+  getCollectionRef,
+  getDocumentRef,
+  readDocument,
+  readDocuments,
+} from '../core';
 import { deleteProjectInvitations } from '../invitations';
 import { removeProjectObjects, type ObjectStorage } from '../media';
 
@@ -14,16 +20,9 @@ async function deleteParticipantDocuments(
     getCollectionRef(COLLECTIONS.assistantMessages(uid)),
     getCollectionRef(COLLECTIONS.translations(uid)),
   ]);
-  const snapshots = await Promise.all(
-    collections.map((collection) =>
-      collection.where('projectId', '==', projectId).select().get()
-    )
+  await deleteMatchingDocuments(
+    collections.map((collection) => collection.where('projectId', '==', projectId))
   );
-  const writer = getFirestore().bulkWriter();
-  const deletions = snapshots.flatMap(({ docs }) =>
-    docs.map(({ ref }) => writer.delete(ref))
-  );
-  await Promise.all([...deletions, writer.close()]);
 }
 
 /**

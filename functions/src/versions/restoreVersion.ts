@@ -18,6 +18,7 @@ import {
   readDocument,
   readDocuments,
   runTransaction,
+  setDocuments,
 } from '../core';
 import { readVersion, writeVersion } from './versionDocuments';
 
@@ -57,15 +58,8 @@ export async function restoreVersion(
     const now = Date.now();
 
     const writes = planRestore(stored, snapshot, now);
-    for (const section of writes.sections) {
-      transaction.set(
-        getDocumentRef(COLLECTIONS.sections(projectId), section.id),
-        section
-      );
-    }
-    for (const line of writes.lines) {
-      transaction.set(getDocumentRef(COLLECTIONS.lines(projectId), line.id), line);
-    }
+    setDocuments(transaction, COLLECTIONS.sections(projectId), writes.sections);
+    setDocuments(transaction, COLLECTIONS.lines(projectId), writes.lines);
     transaction.update(getDocumentRef(COLLECTIONS.projects, projectId), {
       updatedAt: now,
     });
