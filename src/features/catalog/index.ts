@@ -2,4 +2,4 @@ export { CatalogScreen } from './components/CatalogScreen';
 export { CatalogSearchScreen } from './components/CatalogSearchScreen';
 export { FolderScreen } from './components/FolderScreen';
 export { RecentlyDeletedScreen } from './components/RecentlyDeletedScreen';
-export { catalogEntryCollection, folderCollection } from './services/filing';
+export { catalogEntryCollection, folderCollection } from './services/folders';

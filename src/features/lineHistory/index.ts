@@ -1,2 +1,2 @@
-export { CutLinesSheet } from './components/CutLinesSheet';
+export { DeletedLinesSheet } from './components/DeletedLinesSheet';
 export { LineHistorySheet } from './components/LineHistorySheet';

@@ -97,15 +97,15 @@ export function findRhymes(dictionary: string, word: string): Rhymes {
 
 /**
  * Guesses which of `endWords` (the ends of the lines above, nearest first) the next line will
- * answer: the one two lines up, as in ABAB and ABCB, unless it has its rhyme already.
+ * rhyme with: the one two lines up, as in ABAB and ABCB, unless it has its rhyme already.
  */
-export function chooseUnansweredWord(
+export function chooseUnrhymedWord(
   dictionary: string,
   endWords: readonly string[]
 ): string | undefined {
   const vowelsByLine = endWords.map((word) => findEntry(dictionary, word)?.vowels);
-  const isAnswered = vowelsByLine.some(
+  const hasRhyme = vowelsByLine.some(
     (vowels, index) => index !== 1 && vowels === vowelsByLine[1]
   );
-  return (isAnswered ? undefined : endWords[1]) ?? endWords[0];
+  return (hasRhyme ? undefined : endWords[1]) ?? endWords[0];
 }

@@ -10,7 +10,7 @@ import { useOwnProfile } from '@/features/profile';
 import { createProject } from '@/features/project';
 import { useSession } from '@/lib/session';
 
-import { createFolder, moveProject } from '../services/filing';
+import { createFolder, moveProject } from '../services/folders';
 import { openProject } from '../services/itemActions';
 import { NameSheet } from './NameSheet';
 

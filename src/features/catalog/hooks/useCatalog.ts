@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useProjects } from '@/features/project';
 import { getLoadedData, useOwnDocuments, type Loadable } from '@/lib/queries';
 
-import { catalogEntryCollection, folderCollection } from '../services/filing';
+import { catalogEntryCollection, folderCollection } from '../services/folders';
 
 /** Waits for the folders and entries too, so that filed projects never flash at the root. */
 export function useCatalog(): Loadable<Catalog> {

@@ -31,7 +31,7 @@ export function useItemActions(
   const session = useSession();
   const isOnline = useIsOnline();
 
-  const filingActions: SheetAction[] = [
+  const commonActions: SheetAction[] = [
     {
       label: t('common:actions.rename'),
       icon: PencilLine,
@@ -47,10 +47,10 @@ export function useItemActions(
   };
 
   if (item.kind === 'folder') {
-    return [...filingActions, { ...deleteAction, subtitle: t('folder.deleteHint') }];
+    return [...commonActions, { ...deleteAction, subtitle: t('folder.deleteHint') }];
   }
   return [
-    ...filingActions,
+    ...commonActions,
     {
       label: t('project.duplicate'),
       subtitle: isOnline ? undefined : t('common:needsConnection'),

@@ -11,7 +11,7 @@ import {
 import { i18n } from '@/lib/i18n';
 import type { Session } from '@/lib/session';
 
-import { deleteFolder, moveProject, saveFolder } from './filing';
+import { deleteFolder, moveProject, saveFolder } from './folders';
 
 export function openProject(projectId: string): void {
   router.navigate(`/project/${projectId}`);

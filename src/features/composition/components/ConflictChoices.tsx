@@ -13,7 +13,7 @@ import { useSession } from '@/lib/session';
 
 import { useEditorContext } from '../hooks/EditorContext';
 import { getWriterName } from '../services/conflictLabels';
-import { ConflictTake } from './ConflictTake';
+import { ConflictSideCard } from './ConflictSideCard';
 
 type Side = 'local' | 'remote';
 
@@ -31,7 +31,7 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
   const { editor, participants } = useEditorContext();
   const [selectedSide, setSelectedSide] = useState<Side>('local');
 
-  const localTake = {
+  const localCard = {
     writer: getWriter({ participants }, uid),
     caption: t('conflict.timedCaption', {
       caption: t('conflict.yours'),
@@ -44,7 +44,7 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
       ? t('conflict.otherDevice')
       : t('conflict.theirs', { name: getWriterName(remoteWriter) });
   const storedLine = getStoredLine(editor.lyrics, conflict.lineIds[0] ?? '');
-  const remoteTake = {
+  const remoteCard = {
     writer: remoteWriter,
     caption: storedLine
       ? t('conflict.timedCaption', {
@@ -62,9 +62,13 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
   if (kind === 'text') {
     return (
       <>
-        <ConflictTake {...localTake} otherText={remoteText} choice={getChoice('local')} />
-        <ConflictTake
-          {...remoteTake}
+        <ConflictSideCard
+          {...localCard}
+          otherText={remoteText}
+          choice={getChoice('local')}
+        />
+        <ConflictSideCard
+          {...remoteCard}
           otherText={localText}
           choice={getChoice('remote')}
         />
@@ -83,12 +87,12 @@ export function ConflictChoices(props: ConflictChoicesProps): ReactElement {
 
   // The side that has words to lose is shown, and keeping them is the primary action.
   const isDelete = kind === 'deleteAgainstChange';
-  const take = isDelete ? remoteTake : localTake;
+  const card = isDelete ? remoteCard : localCard;
   const keepingSide = isDelete ? 'remote' : 'local';
   const discardingSide = isDelete ? 'local' : 'remote';
   return (
     <>
-      <ConflictTake {...take} otherText={take.text} />
+      <ConflictSideCard {...card} otherText={card.text} />
       <Button
         label={t(`conflict.${kind}.${keepingSide}`)}
         onPress={() => onResolve(keepingSide)}

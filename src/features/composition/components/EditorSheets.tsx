@@ -2,7 +2,7 @@ import type { Project } from '@couplet/domain';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { CutLinesSheet, LineHistorySheet } from '@/features/lineHistory';
+import { DeletedLinesSheet, LineHistorySheet } from '@/features/lineHistory';
 import { WritingToolsSheet } from '@/features/rhymes';
 
 import { useEditorContext } from '../hooks/EditorContext';
@@ -27,7 +27,7 @@ export function EditorSheets({ project }: { project: Project }): ReactElement {
         {...historyProps}
         lineId={sheet?.type === 'lineHistory' ? sheet.lineId : null}
       />
-      <CutLinesSheet {...historyProps} isOpen={sheet?.type === 'cutLines'} />
+      <DeletedLinesSheet {...historyProps} isOpen={sheet?.type === 'cutLines'} />
       <WritingToolsSheet isOpen={sheet?.type === 'writingTools'} onClose={onClose} />
       <SectionRecordSheet
         project={project}

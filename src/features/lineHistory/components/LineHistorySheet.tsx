@@ -22,8 +22,8 @@ import { getWriter } from '@/features/project';
 import { formatRelativeTime, i18n } from '@/lib/i18n';
 
 import type { HistoryProps } from './historyProps';
+import { LineTextCard } from './LineTextCard';
 import { RestoreButton } from './RestoreButton';
-import { WordingCard } from './WordingCard';
 
 const CARD_HEIGHT = 104;
 
@@ -39,7 +39,7 @@ function describeCredit(project: HistoryProps['project'], line: Line): string {
   });
 }
 
-function LineWordings(props: HistoryProps & { line: Line }): ReactElement {
+function LineRevisionList(props: HistoryProps & { line: Line }): ReactElement {
   const { project, lyrics, line, onCommand, onClose } = props;
   const { t } = useTranslation('lineHistory');
   const revisions = useLineRevisions(project.id, line.id);
@@ -60,7 +60,7 @@ function LineWordings(props: HistoryProps & { line: Line }): ReactElement {
     const { id, editorId, origin, createdAt, text } = revision;
     const time = formatRelativeTime(createdAt);
     return (
-      <WordingCard
+      <LineTextCard
         key={id}
         writer={getWriter(project, editorId)}
         caption={origin === 'conflict' ? `${t('conflictCopy')} · ${time}` : time}
@@ -70,13 +70,13 @@ function LineWordings(props: HistoryProps & { line: Line }): ReactElement {
         {text !== line.text && (
           <RestoreButton text={text} onPress={() => restoreRevision(revision)} />
         )}
-      </WordingCard>
+      </LineTextCard>
     );
   }
 
   return (
     <>
-      <WordingCard
+      <LineTextCard
         writer={getWriter(project, line.lastEditorId)}
         caption={t(isActive(line) ? 'current' : 'cut')}
         text={line.text}
@@ -112,7 +112,7 @@ export function LineHistorySheet({
       subtitle={line && describeCredit(props.project, line)}
       onClose={props.onClose}
     >
-      {line && <LineWordings {...props} line={line} />}
+      {line && <LineRevisionList {...props} line={line} />}
     </Sheet>
   );
 }

@@ -11,7 +11,10 @@ import {
 } from '@/lib/queries';
 import { usePendingPayloads } from '@/lib/session';
 
-import { defineSharedAssetsQuery, PRIVATE_ASSETS } from '../services/assetCollections';
+import {
+  defineSharedAssetsQuery,
+  privateAssetCollection,
+} from '../services/assetCollections';
 import {
   createMediaAssetMutation,
   renameMediaAssetMutation,
@@ -19,7 +22,7 @@ import {
 
 /** The user's private assets, in no particular order. */
 export function usePrivateAssets(): Loadable<MediaAsset[]> {
-  return useOwnDocuments(PRIVATE_ASSETS);
+  return useOwnDocuments(privateAssetCollection);
 }
 
 /** A project's assets with queued changes applied, in no particular order. */

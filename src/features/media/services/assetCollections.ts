@@ -9,7 +9,7 @@ import {
 } from '@/lib/queries';
 import type { Session } from '@/lib/session';
 
-export const PRIVATE_ASSETS = defineOwnCollection({
+export const privateAssetCollection = defineOwnCollection({
   mutationType: 'savePrivateMediaAsset',
   getCollection: COLLECTIONS.privateMediaAssets,
 });
@@ -22,7 +22,9 @@ export function readPrivateAsset(
   session: Session,
   assetId: string
 ): MediaAsset | undefined {
-  return readOwnDocuments(session, PRIVATE_ASSETS).find(({ id }) => id === assetId);
+  return readOwnDocuments(session, privateAssetCollection).find(
+    ({ id }) => id === assetId
+  );
 }
 
 /** The phone's copy lacks the asset when the app was killed just after saving it. */
@@ -31,5 +33,5 @@ export function markPrivateAssetUploaded(
   uploadedAsset: MediaAsset
 ): void {
   const asset = readPrivateAsset(session, uploadedAsset.id) ?? uploadedAsset;
-  saveOwnDocument(session, PRIVATE_ASSETS, { ...asset, uploadState: 'done' });
+  saveOwnDocument(session, privateAssetCollection, { ...asset, uploadState: 'done' });
 }

@@ -4,7 +4,7 @@ import { assertSignedIn } from '@/lib/firebase';
 import { deleteOwnDocument, saveOwnDocument } from '@/lib/queries';
 import { readPendingPayloads, type Session, type SessionMutation } from '@/lib/session';
 
-import { PRIVATE_ASSETS, readPrivateAsset } from './assetCollections';
+import { privateAssetCollection, readPrivateAsset } from './assetCollections';
 import { removeLocalCopy } from './localMedia';
 import { getPlayer } from './MediaPlayer';
 import { createMediaAssetMutation } from './sharedAssets';
@@ -38,7 +38,7 @@ export function savePrivateAsset(session: Session, file: MediaFile): MediaAsset 
     projectId: null,
     createdAt: Date.now(),
   });
-  saveOwnDocument(session, PRIVATE_ASSETS, asset);
+  saveOwnDocument(session, privateAssetCollection, asset);
   getUploadQueue(session).enqueue(asset);
   return asset;
 }
@@ -51,7 +51,7 @@ export async function removePrivateAsset(
   const asset = readPrivateAsset(session, assetId);
   getPlayer(session).unload(assetId);
   getUploadQueue(session).cancel(assetId);
-  deleteOwnDocument(session, PRIVATE_ASSETS, assetId);
+  deleteOwnDocument(session, privateAssetCollection, assetId);
   session.mutationQueue.enqueue(removePrivateMediaMutation, { assetId });
   if (asset) {
     await removeLocalCopy(session, asset);

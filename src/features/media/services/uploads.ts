@@ -59,13 +59,13 @@ export const getUploadQueue: (session: Session) => UploadQueue = defineSessionVa
 /** Runs uploads while the session is online. Returns the function that stops them. */
 export function startUploads(session: Session): () => void {
   const queue = getUploadQueue(session);
-  const followConnection = (): void =>
+  const applyConnectionState = (): void =>
     session.connection.getState().isOnline ? queue.resume() : queue.pause();
-  followConnection();
-  const unsubscribe = session.connection.subscribe(followConnection);
+  applyConnectionState();
+  const unsubscribe = session.connection.subscribe(applyConnectionState);
   // The system can end a transfer in the background, without any change of connectivity.
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') followConnection();
+    if (appState === 'active') applyConnectionState();
   });
   return () => {
     subscription.remove();

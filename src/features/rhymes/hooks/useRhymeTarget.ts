@@ -1,5 +1,5 @@
 import {
-  chooseUnansweredWord,
+  chooseUnrhymedWord,
   findLastWord,
   findWordAt,
   type Cursor,
@@ -42,7 +42,7 @@ export function useRhymeTarget({
   const text = useLine(lyrics, lineId)?.text ?? '';
   const [selectedWord, selectWord] = useState<string>();
 
-  const { endWords, unansweredWord } = useMemo(() => {
+  const { endWords, unrhymedWord } = useMemo(() => {
     const lineIds =
       outline.find((section) => section.lineIds.includes(lineId))?.lineIds ?? [];
     const words = compact(
@@ -51,14 +51,14 @@ export function useRhymeTarget({
         .slice(-EARLIER_LINE_COUNT)
         .map((id) => findLastWord(getLine(lyrics, id)?.text ?? ''))
     ).reverse();
-    return { endWords: words, unansweredWord: chooseUnansweredWord(dictionary, words) };
+    return { endWords: words, unrhymedWord: chooseUnrhymedWord(dictionary, words) };
   }, [dictionary, lineId, lyrics, outline]);
 
   const caretWord = findWordAt(text, offset)?.word ?? findLastWord(text.slice(0, offset));
   const isTypingAtEnd = text !== initialText && offset >= text.trimEnd().length;
   const defaultWord = isTypingAtEnd
-    ? (unansweredWord ?? caretWord)
-    : (caretWord ?? unansweredWord);
+    ? (unrhymedWord ?? caretWord)
+    : (caretWord ?? unrhymedWord);
   return {
     word: selectedWord ?? defaultWord,
     choices: uniq(compact([caretWord, ...endWords, selectedWord])),

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { chooseUnansweredWord, findRhymes } from '../findRhymes';
+import { chooseUnrhymedWord, findRhymes } from '../findRhymes';
 
 const dictionary = readFileSync(
   path.resolve(__dirname, '../../../../../assets/rhymeDictionary.yaml'),
@@ -68,10 +68,10 @@ test.each(['zzxq', '港', ''])('has no rhymes for "%s"', (word) => {
   expect(listSuggestions(word)).toEqual([]);
 });
 
-test('expects an answer to the line two above', () => {
-  expect(chooseUnansweredWord(dictionary, ['grew', 'dark', 'knew'])).toBe('dark');
+test('expects a rhyme for the line two above', () => {
+  expect(chooseUnrhymedWord(dictionary, ['grew', 'dark', 'knew'])).toBe('dark');
 });
 
-test('expects an answer to the line above once a couplet is closed', () => {
-  expect(chooseUnansweredWord(dictionary, ['dark', 'grew', 'knew'])).toBe('dark');
+test('expects a rhyme for the line above once a couplet is closed', () => {
+  expect(chooseUnrhymedWord(dictionary, ['dark', 'grew', 'knew'])).toBe('dark');
 });

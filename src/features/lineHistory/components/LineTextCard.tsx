@@ -6,7 +6,7 @@ import { Card, Text, WordDiffText } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { WriterAvatar, type Writer } from '@/features/project';
 
-interface WordingCardProps {
+interface LineTextCardProps {
   writer: Writer;
   /** Replaces the writer's name. */
   title?: string;
@@ -18,7 +18,7 @@ interface WordingCardProps {
   children?: ReactNode;
 }
 
-export function WordingCard(props: WordingCardProps): ReactElement {
+export function LineTextCard(props: LineTextCardProps): ReactElement {
   const {
     writer,
     title = writer.displayName,

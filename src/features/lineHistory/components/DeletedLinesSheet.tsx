@@ -14,11 +14,11 @@ import { formatRelativeTime } from '@/lib/i18n';
 
 import type { HistoryProps } from './historyProps';
 import { LineHistorySheet } from './LineHistorySheet';
+import { LineTextCard } from './LineTextCard';
 import { RestoreButton } from './RestoreButton';
-import { WordingCard } from './WordingCard';
 
 /** `useDeletedLines` renders on every edit, so this is mounted only while the sheet is open. */
-function CutLineList(props: HistoryProps): ReactElement {
+function DeletedLineList(props: HistoryProps): ReactElement {
   const { project, lyrics, onCommand } = props;
   const { t } = useTranslation('lineHistory', { keyPrefix: 'cutLines' });
   const lines = useDeletedLines(lyrics);
@@ -34,7 +34,7 @@ function CutLineList(props: HistoryProps): ReactElement {
     const author = getWriter(project, authorId);
     return (
       <View style={styles.item}>
-        <WordingCard
+        <LineTextCard
           writer={author}
           title={t('author', { name: author.displayName })}
           caption={t('cutAt', { time: formatRelativeTime(deletedAt ?? updatedAt) })}
@@ -49,7 +49,7 @@ function CutLineList(props: HistoryProps): ReactElement {
             onPress={() => setHistoryLineId(id)}
           />
           <RestoreButton text={text} onPress={() => restoreLine(id)} />
-        </WordingCard>
+        </LineTextCard>
       </View>
     );
   }
@@ -76,7 +76,7 @@ function CutLineList(props: HistoryProps): ReactElement {
   );
 }
 
-export function CutLinesSheet({
+export function DeletedLinesSheet({
   isOpen,
   ...props
 }: HistoryProps & { isOpen: boolean }): ReactElement {
@@ -89,7 +89,7 @@ export function CutLinesSheet({
       subtitle={t('subtitle')}
       onClose={props.onClose}
     >
-      <CutLineList {...props} />
+      <DeletedLineList {...props} />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { Text, Touchable, WordDiffText } from '@/components/ui';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { WriterAvatar, type Writer } from '@/features/project';
 
-interface ConflictTakeProps {
+interface ConflictSideCardProps {
   writer: Writer | null;
   caption: string;
   text: string;
@@ -17,7 +17,7 @@ interface ConflictTakeProps {
   choice?: { isSelected: boolean; onSelect: () => void };
 }
 
-export function ConflictTake(props: ConflictTakeProps): ReactElement {
+export function ConflictSideCard(props: ConflictSideCardProps): ReactElement {
   const { writer, caption, text, otherText, choice } = props;
   const { t } = useTranslation('composition');
   const content = (
