@@ -18,11 +18,11 @@ import {
   expectRefusal,
   getStoredDocument,
   listStoredDocuments,
+  reloadProject,
   setStoredDocument,
   type Caller,
 } from '../support/functions';
 import { inviteUser } from '../support/invitations';
-import { reloadProject } from '../support/splits';
 
 function deleteAccount(caller: Caller | null): Promise<null> {
   return callAs(caller, deleteAccountCallable, {});

@@ -133,17 +133,23 @@ test('only whoever added an asset uploads its file', async () => {
   );
 });
 
-test('only whoever added an asset renames it', async () => {
+test('whoever added an asset renames it', async () => {
   const { id: assetId } = await createAsset(shared.cowriter);
   const request = { projectId, assetId, name: ' Hook ' };
+
+  expect(await callAs(shared.cowriter, renameMediaAssetCallable, request)).toMatchObject({
+    name: 'Hook',
+  });
+});
+
+test('another member cannot rename an asset', async () => {
+  const { id: assetId } = await createAsset(shared.cowriter);
+  const request = { projectId, assetId, name: 'Hook' };
 
   await expectRefusal(
     callAs(shared.owner, renameMediaAssetCallable, request),
     'notAddedByCaller'
   );
-  expect(await callAs(shared.cowriter, renameMediaAssetCallable, request)).toMatchObject({
-    name: 'Hook',
-  });
 });
 
 test('an upload reaches the duplicates that were made before it finished', async () => {

@@ -2,7 +2,6 @@ import {
   COLLECTIONS,
   deleteProjectCallable,
   restoreProjectCallable,
-  type Project,
 } from '@couplet/domain';
 
 import { createFakeObjectStorage } from '../../dev/fakes/createFakeObjectStorage';
@@ -19,6 +18,7 @@ import {
   getStoredDocument,
   getTimeDaysAgo,
   listStoredDocuments,
+  reloadProject,
 } from '../support/functions';
 import { inviteUser } from '../support/invitations';
 
@@ -26,17 +26,13 @@ const objectStorage = createFakeObjectStorage();
 
 const VERSE = { kind: 'verse', lines: ['Salt on the window frame'] } as const;
 
-function getStoredProject({ id }: Project): Promise<Project | undefined> {
-  return getStoredDocument(COLLECTIONS.projects, id);
-}
-
 describe('deleteProject', () => {
   test('records when and by whom the project was deleted', async () => {
     const { project, owner } = await createSharedProject();
 
     await callAs(owner, deleteProjectCallable, { projectId: project.id });
 
-    expect(await getStoredProject(project)).toEqual({
+    expect(await reloadProject(project)).toEqual({
       ...project,
       deletedAt: expect.any(Number),
       deletedById: owner.id,
@@ -50,7 +46,7 @@ describe('deleteProject', () => {
 
     await callAs(owner, deleteProjectCallable, { projectId: project.id });
 
-    expect(await getStoredProject(project)).toEqual(project);
+    expect(await reloadProject(project)).toEqual(project);
   });
 });
 
@@ -62,7 +58,7 @@ describe('restoreProject', () => {
 
     await callAs(owner, restoreProjectCallable, { projectId: project.id });
 
-    expect(await getStoredProject(project)).toMatchObject({
+    expect(await reloadProject(project)).toMatchObject({
       deletedAt: null,
       deletedById: null,
     });
@@ -100,7 +96,7 @@ describe('purgeExpiredProjects', () => {
 
     await purgeExpiredProjects(objectStorage, Date.now());
 
-    expect(await getStoredProject(project)).toEqual(project);
+    expect(await reloadProject(project)).toEqual(project);
   });
 
   test('removes a project that was deleted 31 days ago', async () => {
@@ -108,7 +104,7 @@ describe('purgeExpiredProjects', () => {
 
     await purgeExpiredProjects(objectStorage, Date.now());
 
-    expect(await getStoredProject(project)).toBeUndefined();
+    expect(await reloadProject(project)).toBeUndefined();
   });
 
   test('keeps a project that is not deleted, however old', async () => {
@@ -116,7 +112,7 @@ describe('purgeExpiredProjects', () => {
 
     await purgeExpiredProjects(objectStorage, Date.now());
 
-    expect(await getStoredProject(project)).toEqual(project);
+    expect(await reloadProject(project)).toEqual(project);
   });
 });
 

@@ -16,11 +16,12 @@ import {
   expectRefusal,
   listStoredDocuments,
   proposeSplitAs,
+  reloadProject,
   type SharedProject,
   type TestUser,
 } from '../support/functions';
 import { inviteUser } from '../support/invitations';
-import { listAgreements, listProposals, reloadProject } from '../support/splits';
+import { listAgreements, listProposals } from '../support/splits';
 
 async function joinProject(project: Project, user: TestUser): Promise<void> {
   await inviteUser(project, user);

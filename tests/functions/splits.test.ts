@@ -11,10 +11,11 @@ import {
   expectRefusal,
   listStoredDocuments,
   proposeSplitAs,
+  reloadProject,
   storeCreditDetails,
 } from '../support/functions';
 import { createProjectWithMembers } from '../support/invitations';
-import { listAgreements, listProposals, reloadProject } from '../support/splits';
+import { listAgreements, listProposals } from '../support/splits';
 
 describe('proposeSplit', () => {
   test('approves for the proposer and waits for everyone else', async () => {

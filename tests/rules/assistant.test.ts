@@ -14,6 +14,7 @@ import {
   getCollectionAs,
   getDocumentAs,
   getUserByRole,
+  NON_OWNER_ROLES,
   ROLES,
   type SharedProject,
   type TestUser,
@@ -47,15 +48,12 @@ test('a writer lists their own messages', async () => {
   await expectAllowed(listMessagesAs(shared.owner));
 });
 
-test.each(ROLES.filter((role) => role !== 'owner'))(
-  "%s cannot read another writer's messages",
-  async (role) => {
-    const user = getUserByRole(shared, role);
+test.each(NON_OWNER_ROLES)("%s cannot read another writer's messages", async (role) => {
+  const user = getUserByRole(shared, role);
 
-    await expectDenied(listMessagesAs(user));
-    await expectDenied(getDoc(getMessageAs(user)));
-  }
-);
+  await expectDenied(listMessagesAs(user));
+  await expectDenied(getDoc(getMessageAs(user)));
+});
 
 test.each(ROLES)('%s cannot write a message', async (role) => {
   const user = getUserByRole(shared, role);

@@ -8,6 +8,8 @@ import {
   expectDenied,
   getCollectionAs,
   getDocumentAs,
+  getUserByRole,
+  NON_OWNER_ROLES,
   type SharedProject,
 } from '../support/rules';
 
@@ -44,8 +46,8 @@ describe.each([
     await expectAllowed(getDocs(getCollectionAs(owner, getCollection(owner.id))));
   });
 
-  describe.each(['cowriter', 'stranger', 'signedOut'] as const)('%s', (role) => {
-    const getUser = () => (role === 'signedOut' ? null : shared[role]);
+  describe.each(NON_OWNER_ROLES)('%s', (role) => {
+    const getUser = () => getUserByRole(shared, role);
 
     test('cannot read', async () => {
       await expectDenied(

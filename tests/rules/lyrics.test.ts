@@ -8,6 +8,8 @@ import {
   expectDenied,
   getCollectionAs,
   getDocumentAs,
+  getUserByRole,
+  ROLES,
   type SharedProject,
 } from '../support/rules';
 
@@ -38,14 +40,11 @@ test("allows a co-writer to query one line's revisions", async () => {
   await expectAllowed(getDocs(query(revisions, where('lineId', '==', 'line'))));
 });
 
-test.each(['owner', 'cowriter', 'stranger', 'signedOut'] as const)(
-  'denies %s any access to receipts',
-  async (role) => {
-    const user = role === 'signedOut' ? null : shared[role];
-    const id = `${user?.id}.phone`;
-    const ref = getDocumentAs(user, COLLECTIONS.lyricReceipts(shared.project.id), id);
+test.each(ROLES)('denies %s any access to receipts', async (role) => {
+  const user = getUserByRole(shared, role);
+  const id = `${user?.id}.phone`;
+  const ref = getDocumentAs(user, COLLECTIONS.lyricReceipts(shared.project.id), id);
 
-    await expectDenied(getDoc(ref));
-    await expectDenied(setDoc(ref, { id }));
-  }
-);
+  await expectDenied(getDoc(ref));
+  await expectDenied(setDoc(ref, { id }));
+});

@@ -8,6 +8,7 @@ import {
   expectDenied,
   getDocumentAs,
   getUserByRole,
+  NON_OWNER_ROLES,
   type Caller,
   type SharedProject,
 } from '../support/rules';
@@ -44,7 +45,7 @@ test('a user saves, updates and deletes their private asset', async () => {
   await expectAllowed(deleteDoc(ref));
 });
 
-test.each(['cowriter', 'stranger', 'signedOut'] as const)(
+test.each(NON_OWNER_ROLES)(
   '%s cannot write another user’s private asset',
   async (role) => {
     const ref = getAssetRef(getUserByRole(shared, role));

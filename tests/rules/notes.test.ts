@@ -9,22 +9,18 @@ import {
   expectDenied,
   getCollectionAs,
   getDocumentAs,
+  getUserByRole,
+  NON_OWNER_ROLES,
   setStoredDocument,
   type SharedProject,
   type TestUser,
 } from '../support/rules';
-
-const OTHER_ROLES = ['cowriter', 'stranger', 'signedOut'] as const;
 
 let shared: SharedProject;
 
 beforeAll(async () => {
   shared = await createSharedProject();
 });
-
-function getUser(role: (typeof OTHER_ROLES)[number]) {
-  return role === 'signedOut' ? null : shared[role];
-}
 
 function buildNote(fields = {}) {
   return {
@@ -53,12 +49,17 @@ test('allows the owner to read a note on a project that they are not a member of
   await expectAllowed(getDoc(getNoteAs(shared.owner, note.id)));
 });
 
-test.each(OTHER_ROLES)('denies a read by %s', async (role) => {
+test.each(NON_OWNER_ROLES)('denies a read by %s', async (role) => {
   const note = await storeNote({ id: shared.project.id });
 
-  await expectDenied(getDoc(getNoteAs(getUser(role), note.id)));
+  await expectDenied(getDoc(getNoteAs(getUserByRole(shared, role), note.id)));
   await expectDenied(
-    getDocs(getCollectionAs(getUser(role), COLLECTIONS.privateNotes(shared.owner.id)))
+    getDocs(
+      getCollectionAs(
+        getUserByRole(shared, role),
+        COLLECTIONS.privateNotes(shared.owner.id)
+      )
+    )
   );
 });
 
@@ -68,10 +69,10 @@ test('allows the owner to create a note with rev 1', async () => {
   await expectAllowed(setDoc(getNoteAs(shared.owner, note.id), note));
 });
 
-test.each(OTHER_ROLES)('denies a write by %s', async (role) => {
+test.each(NON_OWNER_ROLES)('denies a write by %s', async (role) => {
   const note = buildNote();
 
-  await expectDenied(setDoc(getNoteAs(getUser(role), note.id), note));
+  await expectDenied(setDoc(getNoteAs(getUserByRole(shared, role), note.id), note));
 });
 
 test('allows an update with the stored rev plus one', async () => {

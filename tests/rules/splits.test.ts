@@ -18,12 +18,12 @@ import {
   getCollectionAs,
   getDocumentAs,
   getUserByRole,
+  NON_OWNER_ROLES,
   ROLES,
   type Caller,
   type SharedProject,
 } from '../support/rules';
 
-const OTHER_ROLES = ROLES.filter((role) => role !== 'owner');
 const DETAILS: CreditDetails = {
   legalName: 'Odile Warren',
   proName: 'BMI',
@@ -85,7 +85,7 @@ describe.each(['splitAgreements', 'agreementLyrics'] as const)('%s', (name) => {
     expect(copies.size).toBe(1);
   });
 
-  test.each(OTHER_ROLES)('denies a read of the owner’s copy by %s', async (role) => {
+  test.each(NON_OWNER_ROLES)('denies a read of the owner’s copy by %s', async (role) => {
     await expectDenied(getDoc(getOwnerCopyAs(role)));
   });
 
@@ -107,11 +107,11 @@ describe('credit details', () => {
     await expectAllowed(setDoc(getDetailsAs(shared.owner), setting));
   });
 
-  test.each(OTHER_ROLES)('denies a read by %s', async (role) => {
+  test.each(NON_OWNER_ROLES)('denies a read by %s', async (role) => {
     await expectDenied(getDoc(getDetailsAs(getUserByRole(shared, role))));
   });
 
-  test.each(OTHER_ROLES)('denies a write by %s', async (role) => {
+  test.each(NON_OWNER_ROLES)('denies a write by %s', async (role) => {
     await expectDenied(setDoc(getDetailsAs(getUserByRole(shared, role)), setting));
   });
 

@@ -8,11 +8,11 @@ import {
   expectDenied,
   getDocumentAs,
   getUserByRole,
+  NON_OWNER_ROLES,
   type SharedProject,
   type TestUser,
 } from '../support/rules';
 
-const OTHER_ROLES = ['cowriter', 'stranger', 'signedOut'] as const;
 const MAX_ID_LENGTH = 128;
 
 let shared: SharedProject;
@@ -68,11 +68,11 @@ test('allows the largest translation, at three bytes a character', async () => {
   await expectAllowed(writeTranslationAs(shared.owner, { lines }));
 });
 
-test.each(OTHER_ROLES)('denies a read by %s', async (role) => {
+test.each(NON_OWNER_ROLES)('denies a read by %s', async (role) => {
   await expectDenied(getDoc(getTranslationAs(getUserByRole(shared, role))));
 });
 
-test.each(OTHER_ROLES)('denies a write by %s', async (role) => {
+test.each(NON_OWNER_ROLES)('denies a write by %s', async (role) => {
   await expectDenied(writeTranslationAs(getUserByRole(shared, role)));
 });
 

@@ -21,13 +21,13 @@ import {
   getCollectionAs,
   getDocumentAs,
   getUserByRole,
+  NON_OWNER_ROLES,
   ROLES,
   setStoredDocument,
   type Caller,
   type SharedProject,
 } from '../support/rules';
 
-const OTHER_ROLES = ROLES.filter((role) => role !== 'owner');
 const SERVER_WRITTEN_COLLECTIONS = ['assistantMessages', 'splitAgreements', 'rateLimits'];
 const USER_WRITTEN_COLLECTIONS = [
   'folders',
@@ -68,9 +68,12 @@ describe('profiles', () => {
     await expectAllowed(getProfile(account, account));
   });
 
-  test.each(OTHER_ROLES)('denies a read of an unlisted profile by %s', async (role) => {
-    await expectDenied(getProfile(getUserByRole(shared, role), shared.owner));
-  });
+  test.each(NON_OWNER_ROLES)(
+    'denies a read of an unlisted profile by %s',
+    async (role) => {
+      await expectDenied(getProfile(getUserByRole(shared, role), shared.owner));
+    }
+  );
 
   test('allows a stranger to read a searchable profile', async () => {
     await expectAllowed(
@@ -90,6 +93,13 @@ describe('profiles', () => {
 
   test('denies a query that can match unlisted profiles', async () => {
     await expectDenied(listProfiles(shared.stranger, limit(MAX_PAGE_SIZE)));
+  });
+
+  test.each([
+    ['for unlisted profiles', where('searchable', '==', false)],
+    ['by handle alone', where('handle', '==', 'caleb')],
+  ])('denies a query %s', async (_description, constraint) => {
+    await expectDenied(listProfiles(shared.stranger, constraint, limit(1)));
   });
 
   test('denies a query over the page size', async () => {
@@ -124,13 +134,13 @@ describe.each([...USER_WRITTEN_COLLECTIONS, ...SERVER_WRITTEN_COLLECTIONS])(
       );
     });
 
-    test.each(OTHER_ROLES)('denies a read by %s', async (role) => {
+    test.each(NON_OWNER_ROLES)('denies a read by %s', async (role) => {
       const user = getUserByRole(shared, role);
 
       await expectDenied(getDocs(getCollectionAs(user, getOwnerCollection(name))));
     });
 
-    test.each(OTHER_ROLES)('denies a delete by %s', async (role) => {
+    test.each(NON_OWNER_ROLES)('denies a delete by %s', async (role) => {
       const user = getUserByRole(shared, role);
 
       await expectDenied(deleteDoc(getDocumentAs(user, getOwnerCollection(name), 'any')));

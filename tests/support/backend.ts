@@ -1,6 +1,11 @@
-import type { Project } from '@couplet/domain';
+import { COLLECTIONS, type Project } from '@couplet/domain';
 
-import { createProject, createUser, type TestUser } from '../../dev/backend';
+import {
+  createProject,
+  createUser,
+  getStoredDocument,
+  type TestUser,
+} from '../../dev/backend';
 
 export * from '../../dev/backend';
 
@@ -22,4 +27,8 @@ export async function createSharedProject(
   ]);
   const project = await createProject(owner, { ...fields, cowriters: [cowriter] });
   return { project, owner, cowriter, stranger };
+}
+
+export function reloadProject({ id }: Project): Promise<Project | undefined> {
+  return getStoredDocument(COLLECTIONS.projects, id);
 }

@@ -18,6 +18,7 @@ import type { Caller, SharedProject, TestUser } from './backend';
 export * from './backend';
 
 export const ROLES = ['owner', 'cowriter', 'stranger', 'signedOut'] as const;
+export const NON_OWNER_ROLES = ['cowriter', 'stranger', 'signedOut'] as const;
 
 let environment: RulesTestEnvironment;
 const contextByUid = new Map<string | undefined, RulesTestContext>();

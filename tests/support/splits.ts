@@ -6,11 +6,7 @@ import {
 } from '@couplet/domain';
 import { sortBy } from 'es-toolkit';
 
-import { getStoredDocument, listStoredDocuments, type Caller } from './backend';
-
-export function reloadProject({ id }: Project): Promise<Project | undefined> {
-  return getStoredDocument(COLLECTIONS.projects, id);
-}
+import { listStoredDocuments, type Caller } from './backend';
 
 /** Oldest first. */
 export async function listProposals({ id }: Project): Promise<SplitProposal[]> {
