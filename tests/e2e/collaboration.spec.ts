@@ -16,6 +16,7 @@ import {
   getStoredDocument,
   test,
 } from '../support/preview';
+import { signUp } from '../support/preview/account';
 
 test('a writer invites another by handle, who accepts and sees the song', async ({
   openApp,
@@ -93,12 +94,10 @@ test('someone without an account joins by link', async ({ openApp }) => {
   const linkUrl = await ownerPage.evaluate(() => navigator.clipboard.readText());
 
   const page = await openApp(null, linkUrl);
-  await page.getByRole('button', { name: 'Create an account' }).click();
-  await page
-    .getByRole('textbox', { name: 'Email' })
-    .fill(`${createUniqueId()}@example.com`);
-  await page.getByLabel('Password', { exact: true }).fill(createUniqueId());
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await signUp(page, {
+    email: `${createUniqueId()}@example.com`,
+    password: createUniqueId(),
+  });
   await page.getByRole('textbox', { name: 'Display name' }).fill('Marit Oyelaran');
   await page.getByRole('textbox', { name: 'Handle' }).fill(createUniqueId());
   await page.getByRole('button', { name: 'Save profile' }).click();

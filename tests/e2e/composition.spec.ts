@@ -1,5 +1,6 @@
 import { LIMITS } from '@couplet/domain';
 
+import { createCowrittenSong } from '../support/createCowrittenSong';
 import {
   appendToLine,
   expectStoredLines,
@@ -9,27 +10,12 @@ import {
   pressButton,
   repeatKey,
 } from '../support/editorPage';
-import {
-  createLyrics,
-  createProject,
-  createUser,
-  expect,
-  goOffline,
-  goOnline,
-  restartApp,
-  test,
-} from '../support/preview';
+import { expect, goOffline, goOnline, restartApp, test } from '../support/preview';
 
 const LINES = ['Gulls on the slipway', 'Rope in the rain', 'Nobody sailing'];
 
-async function createSong(lines: string[] = LINES) {
-  const [ada, ben] = await Promise.all([
-    createUser({ displayName: 'Ada Quill' }),
-    createUser({ displayName: 'Ben Rook' }),
-  ]);
-  const { id } = await createProject(ada, { cowriters: [ben] });
-  if (lines.length > 0) await createLyrics(id, ben, [{ kind: 'verse', lines }]);
-  return { ada, ben, id, path: `/project/${id}` };
+function createSong(lines: string[] = LINES) {
+  return createCowrittenSong({ kind: 'verse', lines, author: 'ben' });
 }
 
 test('a co-writer sees a new line as it is typed, with initials and a cursor', async ({

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { synthesizeMelody } from '../../dev/media/synthesizeAudio';
 import { getLineInput, pressButton } from '../support/editorPage';
-import { pickFile } from '../support/moodboardPage';
+import { pickFile, waitForRecordedAudio } from '../support/moodboardPage';
 import {
   createLyrics,
   createProject,
@@ -20,10 +20,6 @@ import {
 
 function getLyricInput(page: Page) {
   return page.getByRole('textbox', { name: 'Lyric', exact: true });
-}
-
-async function waitForRecordedAudio(page: Page): Promise<void> {
-  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
 }
 
 async function expectPlayback(page: Page): Promise<void> {

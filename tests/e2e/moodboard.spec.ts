@@ -5,7 +5,12 @@ import { LIMITS } from '@couplet/domain';
 import { synthesizeMelody } from '../../dev/media/synthesizeAudio';
 import { fillMoodBoard } from '../../dev/seed/moodboard';
 import { pressButton } from '../support/editorPage';
-import { chooseAddAction, getAudioTabPath, pickFile } from '../support/moodboardPage';
+import {
+  chooseAddAction,
+  getAudioTabPath,
+  pickFile,
+  waitForRecordedAudio,
+} from '../support/moodboardPage';
 import {
   createSharedProject,
   expect,
@@ -59,7 +64,7 @@ test('a track recorded offline survives a restart and moves to the board when re
 
   await goOffline(page);
   await pressButton(page, 'Record');
-  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
+  await waitForRecordedAudio(page);
   await pressButton(page, 'Stop and save');
   await expect(page.getByText('On this phone, waiting to upload')).toBeVisible();
   await restartApp(page);

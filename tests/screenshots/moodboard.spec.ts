@@ -3,7 +3,11 @@ import { createMediaAssetCallable, setMainTrackCallable } from '@couplet/domain'
 import { fillMoodBoard } from '../../dev/seed/moodboard';
 import { buildMediaFile } from '../support/buildMediaFile';
 import { pressButton } from '../support/editorPage';
-import { chooseAddAction, getAudioTabPath } from '../support/moodboardPage';
+import {
+  chooseAddAction,
+  getAudioTabPath,
+  waitForRecordedAudio,
+} from '../support/moodboardPage';
 import {
   callAs,
   captureScene,
@@ -59,7 +63,7 @@ test('an empty tab, the link form and a recording', async ({ openApp }) => {
 
   await goOffline(page);
   await chooseAddAction(page, 'Record a clip');
-  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
+  await waitForRecordedAudio(page);
   await captureScene(page, 'moodboard-recording');
   await pressButton(page, 'Stop and save');
   await page.getByText('On this phone, waiting to upload').scrollIntoViewIfNeeded();

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { pressButton } from './editorPage';
 
@@ -24,4 +24,9 @@ export async function pickFile(
 ): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
   await chooser.setFiles(file);
+}
+
+/** Waits until the running recording is at least two seconds long. */
+export async function waitForRecordedAudio(page: Page): Promise<void> {
+  await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
 }
