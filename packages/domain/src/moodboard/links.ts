@@ -10,12 +10,23 @@ const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(?!\d)/i;
 const LINK_PATTERN =
   /^(https?):\/\/((?:[^\s./\\?#@:%<>]+\.)+[^\s./\\?#@:%<>]{2,})((?::\d{1,5})?(?:[/?#]\S*)?)$/i;
 
+/** A URL after other text, as a music app shares it, without the punctuation that follows it. */
+const EMBEDDED_URL_PATTERN = /[\s<(“"](https?:\/\/\S+?)[.,!?>)”"]*(?=\s|$)/gi;
+
+/** Returns `text` itself unless it holds exactly one URL after other text. */
+function extractUrl(text: string): string {
+  const [url, ...otherUrls] = Array.from(
+    text.matchAll(EMBEDDED_URL_PATTERN),
+    (match) => match[1]
+  );
+  const startsWithUrl = /^https?:/i.test(text);
+  return url && otherUrls.length === 0 && !startsWithUrl ? url : text;
+}
+
 /** Returns an `http` or `https` URL, adding `https://` when needed, or `null` for invalid input. */
 export function normalizeLinkUrl(text: string): string | null {
-  const trimmedText = text.trim();
-  const candidate = SCHEME_PATTERN.test(trimmedText)
-    ? trimmedText
-    : `https://${trimmedText}`;
+  const address = extractUrl(text.trim());
+  const candidate = SCHEME_PATTERN.test(address) ? address : `https://${address}`;
   const [, scheme, host, remainder] = LINK_PATTERN.exec(candidate) ?? [];
   return scheme && host && candidate.length <= MAX_LINK_LENGTH
     ? `${scheme.toLowerCase()}://${host.toLowerCase()}${remainder}`

@@ -6,6 +6,9 @@ test.each([
   ['HTTP://example.com', 'http://example.com'],
   ['example.com:8080/a', 'https://example.com:8080/a'],
   ['música.example/@año', 'https://música.example/@año'],
+  ['Listen to Low Tide: https://example.com/t/1?si=2.', 'https://example.com/t/1?si=2'],
+  ['Low Tide\nhttps://example.com/t/1 #nowplaying', 'https://example.com/t/1'],
+  ['<https://example.com/a>', 'https://example.com/a'],
 ])('normalizes %j', (text, expectedUrl) => {
   expect(normalizeLinkUrl(text)).toBe(expectedUrl);
 });
@@ -17,6 +20,8 @@ test.each([
   'mailto:writer@example.com',
   'https://example.com@other.example',
   'drum sound',
+  'either https://example.com/a or https://example.com/b',
+  'https://example.com/a https://example.com/b',
   'https://',
   '',
 ])('rejects %j', (text) => {
