@@ -52,4 +52,5 @@ export interface PastedSection {
   kind: SectionKind;
   lines: string[];
   hasHeading?: boolean;
+  didWrap?: boolean;
 }

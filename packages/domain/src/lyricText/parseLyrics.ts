@@ -1,3 +1,4 @@
+import { LIMITS } from '../core';
 import type { SectionKind } from '../lyrics/types';
 import { parseHeading, type Heading } from './headings';
 import { wrapLine } from './wrapLine';
@@ -22,6 +23,8 @@ export interface ParsedSection {
   lines: string[];
   /** False for a stanza without a heading, which is a verse or a preamble of kind `other`. */
   hasHeading: boolean;
+  /** Set when a line was over `LIMITS.lineLength` and became several. */
+  didWrap?: boolean;
 }
 
 /**
@@ -77,6 +80,7 @@ export function parseLyrics(text: string): ParsedSection[] {
     }
     const lyric = heading?.inlineText ?? (isEscaped ? line.slice(1) : line);
     if (lyric !== '') openSection.lines.push(...wrapLine(lyric));
+    if (lyric.length > LIMITS.lineLength) openSection.didWrap = true;
   }
   return sections;
 }

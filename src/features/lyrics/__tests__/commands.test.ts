@@ -1,4 +1,4 @@
-import { LIMITS } from '@couplet/domain';
+import { LIMITS, parseLyrics } from '@couplet/domain';
 import { range } from 'es-toolkit';
 
 import * as commands from '../commands';
@@ -192,6 +192,18 @@ describe('paste', () => {
     commands.pasteSections(ana.lyrics, { lineId: 'l0', start: 0, end: 0 }, [CHORUS]);
 
     expect([listKinds(ana.lyrics), ana.readTexts()]).toEqual([['chorus'], [['x', 'y']]]);
+  });
+
+  test.each([
+    ['at the end of the song', null],
+    ['into a line', { lineId: 'l0', start: 0, end: 0 }],
+  ])('reports a long line that wraps when pasted %s', (_, selection) => {
+    const { ana } = createSong([['']]);
+    const sections = parseLyrics(`Gulls\n${'harbour '.repeat(50)}`);
+
+    const result = commands.pasteSections(ana.lyrics, selection, sections);
+
+    expect(result).toMatchObject({ status: 'applied', didWrap: true });
   });
 
   test('a title takes over a blank section', () => {

@@ -134,9 +134,7 @@ function planSections(
   return {
     groups,
     caret: lastLine ? getEndCaret(lastLine) : null,
-    didWrap: sections.some((section) =>
-      section.lines.some((text) => text.length > LIMITS.lineLength)
-    ),
+    didWrap: sections.some((section) => section.didWrap),
   };
 }
 
@@ -178,7 +176,7 @@ export function pasteSections(
   return commitTextPlan(lyrics, {
     groups: [...kindGroups, ...linePlan.groups, ...sectionPlan.groups],
     caret: sectionPlan.caret ?? linePlan.caret,
-    didWrap: linePlan.didWrap || sectionPlan.didWrap,
+    didWrap: linePlan.didWrap || sections.some((section) => section.didWrap),
   });
 }
 
