@@ -37,12 +37,18 @@ export function buildTextIdea(id: string, text: string, createdAt: number): Text
   };
 }
 
+/** The lines that are neither blank nor a heading, or `text` itself when it has no such line. */
+export function listIdeaLines(text: string): string[] {
+  const lyricLines = parseLyrics(text).flatMap(({ lines }) => lines);
+  return lyricLines.length > 0 ? lyricLines : [text];
+}
+
 /** An untitled text idea goes by its first line that is not a section heading. */
 export function getIdeaTitle(idea: Idea): string {
   if (idea.kind === 'audio' || idea.title !== '') {
     return idea.title;
   }
-  const [firstLine = idea.text] = parseLyrics(idea.text).flatMap(({ lines }) => lines);
+  const [firstLine = ''] = listIdeaLines(idea.text);
   return truncateText(collapseWhitespace(firstLine), LIMITS.titleLength).trim();
 }
 

@@ -1,4 +1,4 @@
-import { truncateText } from '@couplet/domain';
+import { listIdeaLines, truncateText } from '@couplet/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -56,7 +56,7 @@ export function IdeaCard({
       <Touchable style={styles.target} onPress={() => openIdea(idea.id)}>
         {idea.kind === 'text' ? (
           <Text variant="control" weight="regular" numberOfLines={textLineCount}>
-            {truncateText(idea.text, EXCERPT_LENGTH)}
+            {listIdeaLines(truncateText(idea.text, EXCERPT_LENGTH)).join('\n')}
           </Text>
         ) : (
           <View style={styles.playerSpace} />

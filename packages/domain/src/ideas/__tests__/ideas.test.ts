@@ -8,6 +8,7 @@ import {
   getIdeaTitle,
   listActiveIdeas,
   listExpiredIdeas,
+  listIdeaLines,
 } from '../ideas';
 import { findMatchingLine, getIdeaSearchText } from '../ideaSearch';
 import type { TextIdea } from '../types';
@@ -86,4 +87,8 @@ describe('search', () => {
   test('picks no line when only the title matches', () => {
     expect(findMatchingLine(idea, ['cafe'])).toBeNull();
   });
+});
+
+test("lists an idea's lines without its headings and blank lines", () => {
+  expect(listIdeaLines('Low Tide\n\nVerse 1:\nGulls')).toEqual(['Low Tide', 'Gulls']);
 });
