@@ -24,7 +24,8 @@ export interface SectionFixture {
 export async function createLyrics(
   projectId: string,
   defaultAuthor: Author,
-  fixtures: readonly SectionFixture[]
+  fixtures: readonly SectionFixture[],
+  updatedAt = Date.now()
 ): Promise<{ sections: Section[]; lines: Line[] }> {
   const lyricSections = fixtures.map(({ kind, lines }) => ({
     id: randomUUID(),
@@ -41,7 +42,7 @@ export async function createLyrics(
       };
     }),
   }));
-  const { sections, lines } = buildLyricDocuments(lyricSections, Date.now());
+  const { sections, lines } = buildLyricDocuments(lyricSections, updatedAt);
   await Promise.all([
     ...sections.map((section) =>
       setStoredDocument(COLLECTIONS.sections(projectId), section)
