@@ -2,14 +2,11 @@ import {
   applyEditBatch,
   COLLECTIONS,
   type applyLyricEditsCallable,
-  type CollectionPath,
   type EditBatchResult,
   type Profile,
   type Project,
   type RequestOf,
-  type StoredDocument,
 } from '@couplet/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   createCallableError,
@@ -17,22 +14,13 @@ import {
   readActiveProject,
   readDocument,
   runTransaction,
+  setDocuments,
 } from '../core';
 import { readActiveCounts, readBatchDocuments } from './readBatchDocuments';
 
 /** Every member's catalog listens to the project, so typing must not rewrite it each time. */
 const PROJECT_UPDATE_INTERVAL_MS = 10_000;
 const EARLIER_BATCH_ID_COUNT = 20;
-
-function writeDocuments<Document extends StoredDocument>(
-  transaction: Transaction,
-  collection: CollectionPath<Document>,
-  documents: Document[]
-): void {
-  for (const stored of documents) {
-    transaction.set(getDocumentRef(collection, stored.id), stored);
-  }
-}
 
 async function updateLastEditTime(project: Project): Promise<void> {
   const updatedAt = Date.now();
@@ -53,7 +41,7 @@ export async function applyLyricEdits(
     `${caller.id}.${deviceId}`
   );
 
-  const result = await runTransaction(async (transaction) => {
+  const result = await runTransaction<EditBatchResult>(async (transaction) => {
     const [member, receipt, { revisions, ...documents }] = await Promise.all([
       readDocument(
         getDocumentRef(COLLECTIONS.members(projectId), caller.id),
@@ -69,7 +57,7 @@ export async function applyLyricEdits(
       );
     }
     if (receipt?.batchId === batchId) {
-      return receipt.result;
+      return JSON.parse(receipt.resultJson);
     }
     const earlierBatchIds = receipt ? [receipt.batchId, ...receipt.earlierBatchIds] : [];
     if (earlierBatchIds.includes(batchId)) {
@@ -82,15 +70,15 @@ export async function applyLyricEdits(
       revisions,
     });
     const { writes } = outcome;
-    writeDocuments(transaction, COLLECTIONS.sections(projectId), writes.sections);
-    writeDocuments(transaction, COLLECTIONS.lines(projectId), writes.lines);
-    writeDocuments(transaction, COLLECTIONS.lineRevisions(projectId), writes.revisions);
+    setDocuments(transaction, COLLECTIONS.sections(projectId), writes.sections);
+    setDocuments(transaction, COLLECTIONS.lines(projectId), writes.lines);
+    setDocuments(transaction, COLLECTIONS.lineRevisions(projectId), writes.revisions);
     transaction.set(receiptRef, {
       id: receiptRef.id,
       uid: caller.id,
       batchId,
       earlierBatchIds: earlierBatchIds.slice(0, EARLIER_BATCH_ID_COUNT),
-      result: outcome.result,
+      resultJson: JSON.stringify(outcome.result),
     });
     return outcome.result;
   });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { JsonStorage } from '@/lib/storage';
+import { readValues, type JsonStorage } from '@/lib/storage';
 
 import type { Mutation, MutationQueueState, RefusedMutation } from './mutations';
 
@@ -11,10 +11,9 @@ function readMutations<Stored extends Mutation>(
   storage: JsonStorage,
   prefix: string
 ): Stored[] {
-  return storage
-    .listKeys(prefix)
-    .flatMap((key) => storage.read<Stored>(key) ?? [])
-    .sort((first, second) => first.sequence - second.sequence);
+  return readValues<Stored>(storage, prefix).sort(
+    (first, second) => first.sequence - second.sequence
+  );
 }
 
 function omitSequence<Stored extends Mutation>(

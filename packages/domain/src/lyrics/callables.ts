@@ -77,7 +77,8 @@ export interface LyricReceipt {
   batchId: string;
   /** Newest first. A delayed copy of one of these requests must not apply again. */
   earlierBatchIds: string[];
-  result: EditBatchResult;
+  /** An EditBatchResult. Firestore encodes one string faster than the fields of 100 lines. */
+  resultJson: string;
 }
 
 /** Repeating the latest `batchId` of a device returns the first result and writes nothing. */

@@ -8,7 +8,7 @@ import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { addSection } from '@/features/lyrics';
 
 import { useEditorContext } from '../hooks/EditorContext';
-import { followCommand, stopEditing } from '../services/editorCommands';
+import { applyCommandResult, stopEditing } from '../services/editorCommands';
 import { CREDIT_WIDTH } from './rowMetrics';
 import { SectionKindSheet } from './SectionKindSheet';
 
@@ -33,7 +33,7 @@ export function AddSectionButton(): ReactElement {
       <SectionKindSheet
         isOpen={isSheetOpen}
         title={t('section.add')}
-        onSelect={(kind) => followCommand(editor, addSection(editor.lyrics, kind))}
+        onSelect={(kind) => applyCommandResult(editor, addSection(editor.lyrics, kind))}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -6,7 +6,7 @@ import { getLine, setLineText } from '@/features/lyrics';
 import { RhymeStrip } from '@/features/rhymes';
 
 import { useEditorContext } from '../hooks/EditorContext';
-import { followCommand } from '../services/editorCommands';
+import { applyCommandResult } from '../services/editorCommands';
 import { requestCaret, type Editor } from '../stores/editor';
 
 function insertWordAtCaret(editor: Editor, word: string): void {
@@ -17,7 +17,7 @@ function insertWordAtCaret(editor: Editor, word: string): void {
   const previousText = getLine(editor.lyrics, lineId)?.text ?? '';
   const { text, caretOffset } = insertWord(previousText, offset, word);
   const result = setLineText(editor.lyrics, { lineId, previousText, text, caretOffset });
-  followCommand(editor, result);
+  applyCommandResult(editor, result);
   if (result.status === 'applied' && !result.caret) {
     requestCaret(editor, { lineId, offset: caretOffset });
   }

@@ -27,7 +27,7 @@ export function EditorSheets({ project }: { project: Project }): ReactElement {
         {...historyProps}
         lineId={sheet?.type === 'lineHistory' ? sheet.lineId : null}
       />
-      <DeletedLinesSheet {...historyProps} isOpen={sheet?.type === 'cutLines'} />
+      <DeletedLinesSheet {...historyProps} isOpen={sheet?.type === 'deletedLines'} />
       <WritingToolsSheet isOpen={sheet?.type === 'writingTools'} onClose={onClose} />
       <SectionRecordSheet
         project={project}

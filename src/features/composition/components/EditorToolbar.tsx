@@ -17,7 +17,7 @@ import { redoEdit, undoEdit, useUndoState, type CommandResult } from '@/features
 import { useToolSetting } from '@/features/rhymes';
 
 import { useEditorContext } from '../hooks/EditorContext';
-import { followCommand, openSheet, stopEditing } from '../services/editorCommands';
+import { applyCommandResult, openSheet, stopEditing } from '../services/editorCommands';
 import { AudioButtons } from './AudioButtons';
 import { CaretRhymes } from './CaretRhymes';
 import { LineActions } from './LineActions';
@@ -52,7 +52,7 @@ export function EditorToolbar({
 
   function followHistoryStep(result: CommandResult): void {
     if (result.status === 'unchanged') showToast({ message: t('toolbar.undoSkipped') });
-    followCommand(editor, result);
+    applyCommandResult(editor, result);
   }
 
   return (

@@ -10,7 +10,7 @@ import { addSection, deleteLine, getLine, moveLine } from '@/features/lyrics';
 import { playHaptic } from '@/lib/haptics';
 
 import { useEditorContext } from '../hooks/EditorContext';
-import { followCommand } from '../services/editorCommands';
+import { applyCommandResult } from '../services/editorCommands';
 import { requestCaret } from '../stores/editor';
 
 /** A strip instead of a sheet, so that the keyboard stays up and a move can be repeated. */
@@ -25,7 +25,7 @@ export function LineActions({ lineId }: { lineId: string }): ReactElement {
   }
 
   function handleAddSection(): void {
-    followCommand(
+    applyCommandResult(
       editor,
       addSection(lyrics, 'verse', getLine(lyrics, lineId)?.sectionId)
     );
@@ -42,7 +42,7 @@ export function LineActions({ lineId }: { lineId: string }): ReactElement {
       <Chip
         icon={Trash}
         label={t('toolbar.deleteLine')}
-        onPress={() => followCommand(editor, deleteLine(lyrics, lineId))}
+        onPress={() => applyCommandResult(editor, deleteLine(lyrics, lineId))}
       />
       <Chip icon={Plus} label={t('toolbar.newSection')} onPress={handleAddSection} />
     </ChipRow>

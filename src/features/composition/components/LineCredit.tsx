@@ -1,5 +1,5 @@
-import type { Line } from '@couplet/domain';
-import type { ReactElement } from 'react';
+import { compact } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,25 +12,22 @@ import { openSheet } from '../services/editorCommands';
 import { CREDIT_WIDTH, LINE_HEIGHT } from './rowMetrics';
 
 interface LineCreditProps {
-  line: Pick<Line, 'id' | 'authorId' | 'lastEditorId' | 'contributorIds'> | undefined;
-  draftWriterId: string | null;
+  /** `null` for a line that has no history yet. */
+  lineId: string | null;
+  authorId: string | undefined;
+  editorId: string | undefined;
 }
 
-/** The author, then the latest other writer. A line that never held text has no credit. */
-function listCreditedIds({ line, draftWriterId }: LineCreditProps): string[] {
-  if (!line || line.contributorIds.length === 0)
-    return draftWriterId ? [draftWriterId] : [];
-  const editorId = [draftWriterId, line.lastEditorId, ...line.contributorIds].find(
-    (id) => id !== null && id !== line.authorId
-  );
-  return editorId ? [line.authorId, editorId] : [line.authorId];
-}
-
-export function LineCredit(props: LineCreditProps): ReactElement {
+export const LineCredit = memo(function LineCredit({
+  lineId,
+  authorId,
+  editorId,
+}: LineCreditProps): ReactElement {
   const { t } = useTranslation('composition');
   const { editor, participants } = useEditorContext();
-  const { line } = props;
-  const writers = listCreditedIds(props).map((id) => getWriter({ participants }, id));
+  const writers = compact([authorId, editorId]).map((id) =>
+    getWriter({ participants }, id)
+  );
   const [author, lastEditor] = writers.map((writer) => writer.displayName);
   if (!author) return <View style={styles.credit} />;
 
@@ -44,7 +41,7 @@ export function LineCredit(props: LineCreditProps): ReactElement {
       accessibilityHint={t('line.historyHint')}
       hitSlop={SPACING.xs}
       style={styles.credit}
-      onPress={() => line && openSheet(editor, { type: 'lineHistory', lineId: line.id })}
+      onPress={() => lineId && openSheet(editor, { type: 'lineHistory', lineId })}
     >
       {writers.map(({ id, initials, color }) => (
         <Text
@@ -60,7 +57,7 @@ export function LineCredit(props: LineCreditProps): ReactElement {
       ))}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   credit: {

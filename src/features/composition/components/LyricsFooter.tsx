@@ -23,7 +23,7 @@ export function LyricsFooter(): ReactElement {
           variant="ghost"
           icon={Scissors}
           label={t('cutLines.title')}
-          onPress={() => openSheet(editor, { type: 'cutLines' })}
+          onPress={() => openSheet(editor, { type: 'deletedLines' })}
         />
         <IconButton
           icon={SlidersHorizontal}

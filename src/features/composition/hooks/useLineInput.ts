@@ -7,7 +7,7 @@ import { getLine, mergeWithPreviousLine, sendLyricsNow } from '@/features/lyrics
 import {
   changeLineText,
   createFirstLine,
-  followCommand,
+  applyCommandResult,
 } from '../services/editorCommands';
 import type { LineRowContent } from '../services/editorRows';
 import { LineInputModel } from '../services/input/LineInputModel';
@@ -60,7 +60,7 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
     if (editedLineId === null) return;
 
     const result = changeLineText(editor, editedLineId, model.value, change);
-    followCommand(editor, result);
+    applyCommandResult(editor, result);
     const typedLength = result.status === 'applied' ? change.insertedText.length : 0;
     const caret = (result.status === 'applied' && result.caret) || {
       lineId: editedLineId,
@@ -86,7 +86,7 @@ export function useLineInput(options: LineInputOptions): TextInputProps {
     // Otherwise the same key would go on to delete a character of the merged line.
     event.preventDefault();
     const result = mergeWithPreviousLine(editor.lyrics, model.lineId);
-    followCommand(editor, result);
+    applyCommandResult(editor, result);
     if (result.status === 'applied' && result.caret) {
       const { lineId: mergedLineId, offset } = result.caret;
       model.setValue(

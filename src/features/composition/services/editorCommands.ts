@@ -39,7 +39,7 @@ function isCaretLineDeleted({ cursor, lyrics }: Editor): boolean {
 }
 
 /** Completes a command given from the keyboard, which stays up and follows the caret. */
-export function followCommand(editor: Editor, result: CommandResult): void {
+export function applyCommandResult(editor: Editor, result: CommandResult): void {
   reportLimit(result);
   if (result.status !== 'applied') return;
   if (result.caret) {
@@ -67,7 +67,7 @@ export function createFirstLine(editor: Editor, sectionId: string | null): strin
   const result = sectionId
     ? insertLine(editor.lyrics, { sectionId, afterLineId: null })
     : addSection(editor.lyrics, 'verse');
-  followCommand(editor, result);
+  applyCommandResult(editor, result);
   return result.status === 'applied' ? (result.caret?.lineId ?? null) : null;
 }
 

@@ -22,7 +22,7 @@ export interface FocusState {
 export type EditorSheet =
   | { type: 'lineHistory'; lineId: string }
   | { type: 'recording'; sectionId: string | undefined }
-  | { type: 'cutLines' | 'writingTools' };
+  | { type: 'deletedLines' | 'writingTools' };
 
 /** The state of one open Composition tab. */
 export interface Editor {

@@ -13,7 +13,7 @@ import { isEqual } from 'es-toolkit';
 import type { LyricConflict, OutlineSection, VisibleLine } from '../types';
 import { describeConflict, groupRejectedEntries } from './conflicts';
 import { collectContents, listAllGroups, type Outbox } from './outbox';
-import type { StoredCopy } from './storedCopy';
+import { listChangedDocuments, type StoredCopy } from './storedCopy';
 
 /** What the writer sees: the stored copy with the outbox on top. */
 export interface LyricsView {
@@ -91,11 +91,16 @@ function hasSamePlacement(first: Line | undefined, second: Line | undefined): bo
   );
 }
 
-/** Looks only at the outbox's lines, so that a keystroke never walks the whole song. */
+/** Looks only at local and received lines, so that a change of text never sorts the song. */
 function hasSameStructure(previous: LyricsView, view: LyricsView): boolean {
-  const lineIds = [...previous.localLineById.keys(), ...view.localLineById.keys()];
+  const received = listChangedDocuments(previous.stored, view.stored);
+  const lineIds = [
+    ...previous.localLineById.keys(),
+    ...view.localLineById.keys(),
+    ...received.lines.map(({ id }) => id),
+  ];
   return (
-    previous.stored === view.stored &&
+    received.sections.length === 0 &&
     previous.conflicts.length === view.conflicts.length &&
     isEqual(previous.localSectionById, view.localSectionById) &&
     lineIds.every((id) =>

@@ -37,3 +37,19 @@ export function mergeDocuments(stored: StoredCopy, received: LyricDocuments): St
     lines: [...stored.lines, ...lines],
   });
 }
+
+/** The documents that `stored` added to `previous`, or replaced. */
+export function listChangedDocuments(
+  previous: StoredCopy,
+  stored: StoredCopy
+): LyricDocuments {
+  if (stored === previous) {
+    return { sections: [], lines: [] };
+  }
+  return {
+    sections: stored.sections.filter(
+      (section) => section !== previous.getSection(section.id)
+    ),
+    lines: stored.lines.filter((line) => line !== previous.getLine(line.id)),
+  };
+}
