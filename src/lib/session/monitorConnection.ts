@@ -1,11 +1,19 @@
 import { COLLECTIONS } from '@couplet/domain';
 import { debounce } from 'es-toolkit';
-import { disableNetwork, enableNetwork, onSnapshot } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  getCountFromServer,
+  limit,
+  onSnapshot,
+  query,
+} from 'firebase/firestore';
 import { AppState } from 'react-native';
 
-import { getDocumentRef } from '@/lib/firebase';
+import { classifyRequestError, getCollectionRef, getDocumentRef } from '@/lib/firebase';
 
 import type { Session } from './types';
+import { watchProbeResult } from './watchProbeResult';
 
 /** Longer than a normal reconnection, which would otherwise flash the offline banner. */
 const FIRESTORE_OFFLINE_DELAY_MS = 3_000;
@@ -37,6 +45,20 @@ function watchFirestoreReachability(
 async function reconnectFirestore({ firebase }: Session): Promise<void> {
   await disableNetwork(firebase.firestore);
   await enableNetwork(firebase.firestore);
+}
+
+/**
+ * Whether Firestore answers a single request, which costs one read. A broken stream retries
+ * silently for up to 45 seconds, and a count does not use the stream.
+ */
+async function probeFirestore(session: Session): Promise<boolean> {
+  const folders = getCollectionRef(session, COLLECTIONS.folders(session.uid));
+  try {
+    await getCountFromServer(query(folders, limit(1)));
+    return true;
+  } catch (error) {
+    return classifyRequestError(error).kind !== 'unreachable';
+  }
 }
 
 /** Keeps `session.connection` current and runs the queue while there is a network. */
@@ -74,6 +96,9 @@ export function monitorConnection(session: Session): () => void {
     publishState();
   };
 
+  // A returning network and the foreground restart the streams themselves.
+  const shouldProbe = (): boolean => hasNetwork && AppState.currentState !== 'background';
+
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active' && hasNetwork) {
       void reconnectFirestore(session);
@@ -83,6 +108,10 @@ export function monitorConnection(session: Session): () => void {
   const unsubscribers = [
     dependencies.connectivity.subscribe(handleNetworkChange),
     watchFirestoreReachability(session, handleReachabilityChange),
+    watchProbeResult(
+      async () => !shouldProbe() || probeFirestore(session),
+      () => void reconnectFirestore(session)
+    ),
     mutationQueue.store.subscribe(publishState),
   ];
 
