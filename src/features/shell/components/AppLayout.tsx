@@ -24,7 +24,7 @@ export function AppLayout(): ReactElement {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen
-              name="capture"
+              name="capture/index"
               options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
             />
           </Stack>
