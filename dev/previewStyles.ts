@@ -4,6 +4,8 @@ import { COLORS } from '@/constants/theme';
 const PREVIEW_CSS = `
   html { background: ${COLORS.background}; color-scheme: dark; }
   * { outline: none; scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+  /* On a phone, an icon does not shrink to make room for text. */
+  svg { flex-shrink: 0; }
   textarea { field-sizing: content; }
   /* A browser scrolls hidden overflow to reveal an input that is focused while its sheet slides in. */
   [data-vaul-detached-wrapper], [data-vaul-drawer] { overflow: clip !important; }

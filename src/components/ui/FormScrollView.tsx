@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@/constants/theme';
 
+import { useToastClearance } from './toasts/useToastClearance';
+
 /** Keeps the hint or error under the focused field visible too. */
 const FIELD_CLEARANCE = SPACING.xxxl;
 
@@ -36,6 +38,7 @@ export function FormScrollView({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const footerHeightAboveKeyboard = footer ? footerHeight - insets.bottom : 0;
+  useToastClearance(footerHeightAboveKeyboard);
   return (
     <>
       <KeyboardAwareScrollView

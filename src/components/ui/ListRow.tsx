@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 50,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 10,
   },
   // Dimmed less than other controls, since the subtitle often says why the row is disabled.
   disabled: { opacity: 0.6 },

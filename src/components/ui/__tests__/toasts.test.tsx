@@ -39,6 +39,16 @@ test('restarts the timeout for a toast that replaces another', () => {
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
+test('hides a toast with an action when its message is pressed', () => {
+  const action = { label: 'Undo', onPress: jest.fn() };
+  act(() => showToast({ message: 'Song deleted', action }));
+
+  fireEvent.press(screen.getByText('Song deleted'));
+
+  expect(screen.queryByText('Song deleted')).toBeNull();
+  expect(action.onPress).not.toHaveBeenCalled();
+});
+
 test('runs the action once and hides the toast', () => {
   const onPress = jest.fn();
   act(() => showToast({ message: 'Song deleted', action: { label: 'Undo', onPress } }));

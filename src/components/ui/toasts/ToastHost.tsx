@@ -5,17 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '@/constants/theme';
 
 import { ToastOutlet } from './ToastOutlet';
+import { useToastStore } from './toastStore';
 
-/** Clears the tab bar, or a form's footer or a toolbar on top of the keyboard. */
-const BOTTOM_BAR_CLEARANCE = SIZES.tabBar + SPACING.xl;
+/** The height of the tab bar with its margin, which also clears a one-button footer. */
+const MIN_FOOTER_HEIGHT = SIZES.tabBar + SPACING.lg;
 
 /** Mounted once, after the navigator in the root layout. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  return (
-    <ToastOutlet
-      style={{ bottom: Math.max(keyboardHeight, insets.bottom) + BOTTOM_BAR_CLEARANCE }}
-    />
+  const footerHeight = useToastStore(({ heightByFooterId }) =>
+    Math.max(MIN_FOOTER_HEIGHT, ...Object.values(heightByFooterId))
   );
+  const bottom = Math.max(keyboardHeight, insets.bottom) + footerHeight + SPACING.sm;
+  return <ToastOutlet style={{ bottom }} />;
 }

@@ -1,7 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { COLORS, RADII, SIZES, SPACING, withOpacity } from '@/constants/theme';
@@ -35,9 +41,12 @@ function ToastCard({ message, tone, action }: Toast): ReactElement {
     >
       {tone === 'success' && <CircleCheck size={SIZES.icon} color={COLORS.success} />}
       {tone === 'error' && <CircleAlert size={SIZES.icon} color={COLORS.error} />}
-      <Text variant="control" weight="medium" style={styles.message}>
-        {message}
-      </Text>
+      {/* A toast with an action blocks touches, so a tap on its message dismisses it. */}
+      <Pressable accessible={false} style={styles.message} onPress={hideToast}>
+        <Text variant="control" weight="medium">
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <Touchable
           style={styles.action}

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
@@ -18,12 +19,15 @@ interface ToastState {
   shownCount: number;
   /** In mount order, so the last outlet is the topmost. */
   outletIds: string[];
+  /** The footers of the focused screen. */
+  heightByFooterId: Record<string, number>;
 }
 
 export const useToastStore = create<ToastState>(() => ({
   toast: null,
   shownCount: 0,
   outletIds: [],
+  heightByFooterId: {},
 }));
 
 /** Replaces the visible toast. Callable outside React. */
@@ -46,6 +50,17 @@ export function selectOutletToast(
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that unregisters `footerId`. */
+export function registerFooter(footerId: string, height: number): () => void {
+  useToastStore.setState(({ heightByFooterId }) => ({
+    heightByFooterId: { ...heightByFooterId, [footerId]: height },
+  }));
+  return () =>
+    useToastStore.setState(({ heightByFooterId }) => ({
+      heightByFooterId: omit(heightByFooterId, [footerId]),
+    }));
 }
 
 /** Returns the function that unregisters `outletId`. */

@@ -3,9 +3,15 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AvatarStack, IconButton, Text, Touchable } from '@/components/ui';
+import {
+  AvatarStack,
+  IconButton,
+  Text,
+  Touchable,
+  useIsCompactWidth,
+} from '@/components/ui';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { getWriter, ProjectCover } from '@/features/project';
 import { useSession } from '@/lib/session';
@@ -13,9 +19,6 @@ import { useSession } from '@/lib/session';
 import { openItem } from '../services/itemActions';
 import { formatItemSummary, getItemName } from '../services/itemLabels';
 import { FolderCover } from './FolderCover';
-
-/** Below this width, in points at 100% text size, a row shows fewer avatars and details. */
-const NARROW_WIDTH = 360;
 
 interface CatalogRowProps {
   item: CatalogItem;
@@ -33,8 +36,7 @@ export function CatalogRow({
 }: CatalogRowProps): ReactElement {
   const { t } = useTranslation('catalog');
   const { uid } = useSession();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isCompact = useIsCompactWidth();
   const name = getItemName(item);
   const project = item.kind === 'project' ? item.project : null;
 
@@ -59,7 +61,7 @@ export function CatalogRow({
           </View>
           {subtitle ?? (
             <Text variant="small" tone="secondary" numberOfLines={1}>
-              {formatItemSummary(item, now, isNarrow ? 1 : 2)}
+              {formatItemSummary(item, now, isCompact ? 1 : 2)}
             </Text>
           )}
           {project?.pendingApproverIds.includes(uid) && (
@@ -71,8 +73,8 @@ export function CatalogRow({
         {project && !subtitle && (
           <AvatarStack
             writers={project.memberIds.map((memberId) => getWriter(project, memberId))}
-            size={isNarrow ? 'xs' : 'sm'}
-            maxCount={isNarrow ? 2 : 3}
+            size={isCompact ? 'xs' : 'sm'}
+            maxCount={isCompact ? 2 : 3}
           />
         )}
       </Touchable>

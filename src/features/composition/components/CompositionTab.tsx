@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { LoadableView } from '@/components/ui';
+import { LoadableView, useToastClearance } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useLyrics, useLyricsLoadState } from '@/features/lyrics';
 import { DockedPlayer } from '@/features/moodboard';
@@ -32,8 +32,10 @@ export function CompositionTab({ project }: { project: Project }): ReactElement 
   const context = useMemo(() => ({ editor, participants }), [editor, participants]);
   const isEditing = useStore(editor.focus, (state) => state.activeRowId !== null);
   const [toolbarHeight, setToolbarHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [openConflictId, setOpenConflictId] = useState<string | null>(null);
   usePresenceConnection(editor, project);
+  useToastClearance(isEditing ? toolbarHeight : footerHeight);
 
   const openConflict = useCallback(
     (conflictId: string | null) => {
@@ -55,7 +57,10 @@ export function CompositionTab({ project }: { project: Project }): ReactElement 
             )}
           </LoadableView>
         </View>
-        <View style={!isEditing && { paddingBottom: insets.bottom }}>
+        <View
+          style={!isEditing && { marginBottom: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
           <ConflictReview
             isBannerHidden={isEditing}
             openConflictId={openConflictId}

@@ -39,5 +39,5 @@ export const SectionRow = memo(function SectionRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: CREDIT_WIDTH },
   label: { flex: 1, paddingBottom: 4 },
-  menuButton: { marginRight: 2, paddingTop: 14, height: 44 },
+  menuButton: { marginRight: 2, paddingTop: 20, height: 44 },
 });

@@ -17,6 +17,7 @@ import {
   navigateBack,
   PromptSheet,
   Screen,
+  ScreenFooter,
   ScreenHeader,
   Text,
 } from '@/components/ui';
@@ -144,7 +145,7 @@ export function IdeaDetails({ entry, onEditText }: IdeaDetailsProps): ReactEleme
         <IdeaContent entry={entry} onEditText={onEditText} />
         <AddToSongButton idea={idea} isDisabled={isAudioMissing} />
       </ScrollView>
-      <View style={styles.footer}>
+      <ScreenFooter>
         <Button
           icon={Music}
           label={t(isConverted ? 'conversion.open' : 'conversion.convert')}
@@ -152,7 +153,7 @@ export function IdeaDetails({ entry, onEditText }: IdeaDetailsProps): ReactEleme
           isDisabled={isAudioMissing && !isConverted}
           onPress={conversion.convert}
         />
-      </View>
+      </ScreenFooter>
       <PromptSheet
         title={t('detail.rename')}
         label={t('detail.nameLabel')}
@@ -174,8 +175,4 @@ const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
   card: { gap: SPACING.md },
   editButton: { alignSelf: 'flex-start' },
-  footer: {
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-  },
 });

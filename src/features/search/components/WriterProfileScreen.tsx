@@ -5,13 +5,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
   EmptyState,
   LoadableView,
   Screen,
+  ScreenFooter,
   ScreenHeader,
   Skeleton,
   SkeletonGroup,
@@ -108,9 +109,9 @@ export function WriterProfileScreen(): ReactElement {
       <>
         <ProfileDetails profile={profile} sharedProjects={sharedProjects} />
         {!isOwnProfile && (
-          <View style={styles.actions}>
+          <ScreenFooter>
             <ProfileActions profile={profile} project={project} isBlocked={isBlocked} />
-          </View>
+          </ScreenFooter>
         )}
       </>
     );
@@ -137,10 +138,5 @@ export function WriterProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-  },
   skeleton: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.gutter },
 });

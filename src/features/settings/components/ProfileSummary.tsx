@@ -25,7 +25,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
           {profile.displayName}
         </Text>
         <Text tone="secondary" align="center">
-          {t('handleAndRole', {
+          {t('roleAndHandle', {
             handle: profile.handle,
             role: t(`music:profileRoles.${profile.role}`),
           })}

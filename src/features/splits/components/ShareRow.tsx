@@ -5,9 +5,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, useIsCompactWidth } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { WriterAvatar } from '@/features/project';
 import { formatDate, formatTime } from '@/lib/i18n';
@@ -15,9 +15,6 @@ import { useSession } from '@/lib/session';
 
 import { getWriterName, type WriterShare } from '../services/splitLabels';
 import { StatusLabel } from './StatusLabel';
-
-/** Below this width, a smaller avatar and figure leave room for the approval time. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface ShareRowProps extends WriterShare {
   approval: SplitApproval | undefined;
@@ -60,8 +57,7 @@ export function ShareRow({
 }: ShareRowProps): ReactElement {
   const { t } = useTranslation('splits');
   const { uid } = useSession();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const isCompact = useIsCompactWidth();
   return (
     <View accessible testID={`share-${writer.id}`} style={styles.row}>
       <WriterAvatar writer={writer} size={isCompact ? 'md' : 'lg'} />

@@ -9,10 +9,8 @@ import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { Button, ScreenFooter, Text } from '@/components/ui';
 import { useIsOnline, useSession } from '@/lib/session';
 
 import { useSplitEditor } from '../hooks/useSplitEditor';
@@ -40,7 +38,7 @@ export function SplitActions({
   const isSplitInForce = status === 'open' || status === 'agreed';
 
   return (
-    <View style={styles.actions}>
+    <ScreenFooter>
       {!isOnline && (
         <Text role="status" variant="small" tone="warning" align="center">
           {t('actions.offline')}
@@ -80,10 +78,6 @@ export function SplitActions({
           onClose={() => setProposalToApprove(null)}
         />
       )}
-    </View>
+    </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: 10, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
-});

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, useIsCompactWidth } from '@/components/ui';
 import { SIZES, TYPOGRAPHY } from '@/constants/theme';
 import { useIsOnline } from '@/lib/session';
 
@@ -13,15 +13,18 @@ import { UnsyncedChangesSheet } from './UnsyncedChangesSheet';
 export function SaveStatus({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
+  const labelLength = useIsCompactWidth() ? 'short' : 'long';
   const pendingCount = usePendingChangeCount(projectId);
   const hasRejectedChanges = useRejectedChanges(projectId).length > 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function getStatusLabel(): string {
     if (pendingCount > 0) {
-      return isOnline ? t('saving') : t('pendingCount', { count: pendingCount });
+      return isOnline
+        ? t('saving')
+        : t(`${labelLength}.pendingCount`, { count: pendingCount });
     }
-    return hasRejectedChanges ? t('needsReview') : t('saved');
+    return hasRejectedChanges ? t(`${labelLength}.needsReview`) : t('saved');
   }
 
   return (

@@ -8,6 +8,7 @@ import { Banner, Touchable } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/lib/session';
 
+import { useRegisterRefusalView } from '../hooks/useRefusalVisibility';
 import { useRefusedChangeCount } from '../hooks/useUnsyncedChanges';
 import { UnsyncedChangesSheet } from './UnsyncedChangesSheet';
 
@@ -17,6 +18,7 @@ export function SyncBanner(): ReactElement {
   const isOnline = useIsOnline();
   const refusedCount = useRefusedChangeCount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useRegisterRefusalView();
 
   return (
     <>

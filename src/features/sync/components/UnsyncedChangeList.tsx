@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useProjects } from '@/features/project';
 import { getLoadedData } from '@/lib/queries';
 
+import { useRegisterRefusalView } from '../hooks/useRefusalVisibility';
 import { usePendingTextChanges, useRejectedChanges } from '../hooks/useUnsyncedChanges';
 import { UnsyncedChangeCard } from './UnsyncedChangeCard';
 
@@ -16,6 +17,7 @@ export function UnsyncedChangeList({ projectId }: UnsyncedChangeListProps): Reac
   const changes = [...useRejectedChanges(projectId), ...usePendingTextChanges(projectId)];
   const projects = getLoadedData(useProjects()) ?? [];
   const titleByProjectId = new Map(projects.map(({ id, title }) => [id, title]));
+  useRegisterRefusalView();
 
   return changes.map((change) => (
     <UnsyncedChangeCard

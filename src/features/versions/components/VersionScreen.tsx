@@ -4,13 +4,14 @@ import Equal from 'lucide-react-native/icons/equal';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   EmptyState,
   ListSkeleton,
   LoadableView,
   Screen,
+  ScreenFooter,
   ScreenHeader,
   SegmentedControl,
 } from '@/components/ui';
@@ -101,9 +102,9 @@ function VersionDetail({ project }: { project: Project }): ReactElement {
         {(sections) => (
           <>
             <VersionView project={project} sections={sections} />
-            <View style={styles.footer}>
+            <ScreenFooter>
               <RestoreVersionButton projectId={project.id} versionId={versionId} />
-            </View>
+            </ScreenFooter>
           </>
         )}
       </LoadableView>
@@ -117,9 +118,4 @@ export function VersionScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   viewModes: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.xs },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.sm,
-  },
 });
