@@ -25,6 +25,14 @@ test('sign in', async ({ openApp }) => {
   await captureScene(page, 'account-sign-in-error-offline');
 });
 
+test('signing in', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.route('**/accounts:signInWithPassword*', () => {});
+  await signIn(page, await createAccount());
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await captureScene(page, 'loading-sign-in');
+});
+
 test('delete an account without a profile', async ({ openApp }) => {
   const page = await openApp(await createAccount());
   await page.getByRole('button', { name: 'Delete account' }).click();
@@ -79,6 +87,7 @@ test('profile tab and editing', async ({ openApp }) => {
   await captureScene(page, 'account-profile-edit-invalid');
 
   await page.getByRole('button', { name: 'Back' }).click();
+  await captureScene(page, 'account-profile-discard');
   await page.getByRole('button', { name: 'Discard changes' }).click();
   await openSignOutSheet(page);
   await expect(page.getByRole('dialog', { name: 'Sign out?' })).toBeVisible();

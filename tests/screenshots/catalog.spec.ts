@@ -2,6 +2,7 @@ import { LIMITS, removeMemberCallable } from '@couplet/domain';
 import { range } from 'es-toolkit';
 
 import { chooseRowAction, editTitle, getCatalogRow } from '../support/catalogPage';
+import { LONG_TITLE } from '../support/longText';
 import {
   callAs,
   captureScene,
@@ -17,9 +18,6 @@ import {
   test,
   type TestUser,
 } from '../support/preview';
-
-const LONG_TITLE =
-  'Everything I Meant to Tell You on the Night Bus Home from the Wedding of a Friend We Both Lost Touch';
 
 async function createFullCatalog(): Promise<TestUser> {
   const user = await createUser({ displayName: 'Tess Marlowe' });
@@ -84,6 +82,10 @@ test('catalog, folders and search', async ({ openApp }) => {
   await expect(getCatalogRow(page, 'Porch Light')).toBeVisible();
   await captureScene(page, 'catalog');
 
+  await page.getByRole('button', { name: 'Add to Catalog' }).click();
+  await captureScene(page, 'catalog-add-menu');
+  await page.keyboard.press('Escape');
+
   await page.getByRole('button', { name: 'Options for Salt and Neon' }).click();
   await captureScene(page, 'catalog-song-options');
   await page.keyboard.press('Escape');
@@ -116,6 +118,9 @@ test('catalog, folders and search', async ({ openApp }) => {
   await page.getByRole('searchbox').fill('ferry');
   await expect(page.getByText('from the kitchen')).toBeVisible();
   await captureScene(page, 'catalog-search');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await captureScene(page, 'catalog-search-no-match');
 });
 
 test('details and unsynced changes', async ({ openApp }) => {

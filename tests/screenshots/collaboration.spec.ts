@@ -2,12 +2,15 @@ import {
   COLLECTIONS,
   createInviteLinkCallable,
   declineInvitationCallable,
+  previewInviteLinkCallable,
   type Profile,
   type ProfileFields,
 } from '@couplet/domain';
+import type { Route } from '@playwright/test';
 
 import { WRITER_PROFILES } from '../../dev/seed/writers';
 import { inviteUser } from '../support/invitations';
+import { LONG_NAME, LONG_TITLE } from '../support/longText';
 import {
   callAs,
   captureScene,
@@ -21,10 +24,6 @@ import {
   setStoredDocument,
   test,
 } from '../support/preview';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaranne';
-const LONG_TITLE =
-  'The Night We Drove to the Coast With the Windows Down and Never Said a Word About the Morning After';
 
 /** Listed profiles are visible to every test, so each is created only once. */
 async function ensureProfile(fields: ProfileFields): Promise<Profile> {
@@ -113,6 +112,13 @@ test('inbox', async ({ openApp }) => {
   await expect(page.getByText('You’re all caught up')).toBeVisible();
   await captureScene(page, 'inbox-empty');
 
+  await page.getByRole('button', { name: 'Enter code' }).click();
+  await page.getByRole('textbox').fill('tin roof');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('That isn’t an invite code')).toBeVisible();
+  await captureScene(page, 'inbox-code-invalid');
+  await page.reload();
+
   const sender = await createUser({ displayName: LONG_NAME });
   await inviteUser(await createProject(sender, { title: LONG_TITLE }), stranger);
   await inviteUser(project, stranger);
@@ -142,6 +148,17 @@ test('invite link', async ({ openApp }) => {
   await page.goto(`/invite/${'0'.repeat(code.length)}`);
   await expect(page.getByText('This invite can’t be used')).toBeVisible();
   await captureScene(page, 'invite-link-unusable');
+
+  const heldRequest = new Promise<Route>((resolve) => {
+    void page.route(`**/${previewInviteLinkCallable.name}`, resolve);
+  });
+  await page.goto(`/invite/${code}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await captureScene(page, 'loading-invite-link');
+
+  await (await heldRequest).abort();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScene(page, 'error-invite-link');
 });
 
 test('blocked people', async ({ openApp }) => {

@@ -77,6 +77,10 @@ test('live co-writing', async ({ openApp }) => {
   await pressButton(page, 'Options for Chorus');
   await expect(page.getByRole('button', { name: 'Duplicate' })).toBeVisible();
   await captureScene(page, 'composition-section-menu');
+
+  await pressButton(page, 'Change type');
+  await expect(page.getByRole('dialog', { name: 'Change type' })).toBeVisible();
+  await captureScene(page, 'composition-section-type');
 });
 
 test('typing offline, and the conflicts that follow', async ({ openApp }) => {

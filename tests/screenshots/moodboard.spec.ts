@@ -54,7 +54,9 @@ test('an empty tab, the link form and a recording', async ({ openApp }) => {
   await expect(page.getByText('Add the main track')).toBeVisible();
   await captureScene(page, 'moodboard-empty');
 
-  await chooseAddAction(page, 'Link');
+  await pressButton(page, 'Add to the mood board');
+  await captureScene(page, 'moodboard-add-menu');
+  await pressButton(page, 'Link');
   await page.getByRole('textbox', { name: 'Web address' }).fill('drum sound');
   await pressButton(page, 'Add to board');
   await captureScene(page, 'moodboard-link-error');

@@ -49,6 +49,10 @@ test('versions', async ({ openApp }) => {
   await expect(page.getByText('Frost on the inside pane')).toBeVisible();
   await captureScene(page, 'versions-lyrics');
 
+  await page.getByRole('button', { name: 'Restore this version' }).click();
+  await captureScene(page, 'versions-restore');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await updateStoredDocument(COLLECTIONS.lines(projectId), lines[1].id, {
     text: 'Steam on the kitchen pane',
     rev: 2,

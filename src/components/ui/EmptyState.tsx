@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface EmptyStateProps {
   title: string;
@@ -25,11 +26,16 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactWidth();
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isCompact && styles.compactContainer, style]}>
       {Icon && (
-        <View style={styles.iconCircle}>
-          <Icon size={30} strokeWidth={1.75} color={COLORS.textSecondary} />
+        <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+          <Icon
+            size={isCompact ? 24 : 30}
+            strokeWidth={1.75}
+            color={COLORS.textSecondary}
+          />
         </View>
       )}
       {illustration}
@@ -64,6 +70,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     backgroundColor: COLORS.fill,
   },
+  compactContainer: { gap: SPACING.lg, padding: SPACING.lg },
+  compactIconCircle: { width: 56, height: 56 },
   text: { width: '100%', maxWidth: 300, gap: SPACING.sm },
   actions: { width: '100%', maxWidth: 240, gap: 10 },
 });

@@ -1,10 +1,21 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The width at which the song's three tabs fit at 100% text size. Text grows only beyond it. */
+const BASE_WINDOW_WIDTH = 300;
+const MAX_FONT_SCALE = 1.3;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -23,6 +34,8 @@ export function SegmentedControl<Value extends string>({
   label,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { width } = useWindowDimensions();
+  const maxFontScale = clamp(width / BASE_WINDOW_WIDTH, 1, MAX_FONT_SCALE);
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -43,7 +56,7 @@ export function SegmentedControl<Value extends string>({
                 tone={isSelected ? 'primary' : 'secondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </Text>

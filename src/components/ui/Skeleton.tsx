@@ -85,6 +85,23 @@ export function ListSkeleton({
   );
 }
 
+/** For a list of cards or of form fields. */
+export function CardListSkeleton({
+  cardCount,
+  cardHeight,
+}: {
+  cardCount: number;
+  cardHeight: number;
+}): ReactElement {
+  return (
+    <SkeletonGroup style={styles.list}>
+      {range(cardCount).map((index) => (
+        <Skeleton key={index} height={cardHeight} radius={RADII.card} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   block: { backgroundColor: COLORS.fill },
   list: {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { showToast, ToastHost } from '..';
+import { hideToastWithMessage, showToast, ToastHost } from '..';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -47,6 +47,15 @@ test('hides a toast with an action when its message is pressed', () => {
 
   expect(screen.queryByText('Song deleted')).toBeNull();
   expect(action.onPress).not.toHaveBeenCalled();
+});
+
+test('keeps a toast that replaced the one being hidden', () => {
+  act(() => showToast({ message: 'First' }));
+  act(() => showToast({ message: 'Second' }));
+
+  act(() => hideToastWithMessage('First'));
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
 test('runs the action once and hides the toast', () => {

@@ -52,6 +52,13 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Does nothing if another toast has replaced the one with `message`. */
+export function hideToastWithMessage(message: string): void {
+  if (useToastStore.getState().toast?.message === message) {
+    hideToast();
+  }
+}
+
 /** Returns the function that unregisters `footerId`. */
 export function registerFooter(footerId: string, height: number): () => void {
   useToastStore.setState(({ heightByFooterId }) => ({

@@ -51,10 +51,11 @@ export function SignInScreen(): ReactElement {
       <FormScrollView fieldClearance={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
         <View style={styles.introduction}>
           <Wordmark />
-          <Text role="heading" variant="title">
+          {/* Already large. Scaled up, it would push the form off a small screen. */}
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1}>
             {t(`${mode}.headline`)}
             {'\n'}
-            <Text variant="title" tone="secondary">
+            <Text variant="title" tone="secondary" maxFontSizeMultiplier={1}>
               {t(`${mode}.subheadline`)}
             </Text>
           </Text>

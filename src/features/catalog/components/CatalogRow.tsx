@@ -50,7 +50,7 @@ export function CatalogRow({
         {project ? <ProjectCover projectId={project.id} /> : <FolderCover />}
         <View style={styles.text}>
           <View style={styles.nameLine}>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+            <Text variant="label" numberOfLines={isCompact ? 2 : 1} style={styles.name}>
               {name}
             </Text>
             {project?.splitStatus === 'agreed' && (
@@ -65,7 +65,7 @@ export function CatalogRow({
             </Text>
           )}
           {project?.pendingApproverIds.includes(uid) && (
-            <Text variant="small" weight="semibold" tone="warning" numberOfLines={1}>
+            <Text variant="small" weight="semibold" tone="warning">
               {t('splitWaiting')}
             </Text>
           )}

@@ -4,7 +4,7 @@ import {
   type Catalog,
   type Folder,
 } from '@couplet/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import Plus from 'lucide-react-native/icons/plus';
@@ -105,7 +105,12 @@ export function FolderScreen(): ReactElement {
             icon={FolderX}
             title={t('folder.missingTitle')}
             message={t('folder.missingMessage')}
-          />
+          >
+            <Button
+              label={t('folder.missingAction')}
+              onPress={() => router.dismissTo('/')}
+            />
+          </EmptyState>
         )}
       </LoadableView>
     </Screen>

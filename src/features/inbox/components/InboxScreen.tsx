@@ -9,6 +9,7 @@ import { useTabBarInset } from '@/components/navigation';
 import {
   Banner,
   Button,
+  CardListSkeleton,
   copyText,
   EmptyState,
   LargeTitleHeader,
@@ -75,7 +76,10 @@ export function InboxScreen(): ReactElement {
       {!isOnline && (
         <Banner icon={CloudOff} message={t('offline')} style={styles.banner} />
       )}
-      <LoadableView loadable={inboxItems}>
+      <LoadableView
+        loadable={inboxItems}
+        skeleton={<CardListSkeleton cardCount={2} cardHeight={140} />}
+      >
         {(items) => (
           <FlatList
             data={items}

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -13,6 +13,7 @@ import {
   ErrorText,
   navigateBack,
   Screen,
+  ScreenFooter,
   ScreenHeader,
   Skeleton,
   SkeletonGroup,
@@ -54,7 +55,7 @@ function JoinPrompt({ code, preview }: JoinPromptProps): ReactElement {
 
   return (
     <>
-      <View style={styles.summary}>
+      <ScrollView contentContainerStyle={styles.summary}>
         <ProjectCover projectId={projectId} size={COVER_SIZE} style={styles.cover} />
         <Text role="heading" variant="heading" align="center">
           {projectTitle}
@@ -65,8 +66,8 @@ function JoinPrompt({ code, preview }: JoinPromptProps): ReactElement {
         <Text variant="small" tone="tertiary">
           {t('join.writerCount', { count: memberCount })}
         </Text>
-      </View>
-      <View style={styles.actions}>
+      </ScrollView>
+      <ScreenFooter>
         <ErrorText message={error ? getErrorMessage(error) : undefined} />
         <Button
           label={isMember ? t('join.open') : t('join.accept')}
@@ -74,7 +75,7 @@ function JoinPrompt({ code, preview }: JoinPromptProps): ReactElement {
           onPress={() => mutate(undefined, { onSuccess: openProject })}
         />
         <Button label={t('join.notNow')} variant="ghost" onPress={navigateBack} />
-      </View>
+      </ScreenFooter>
     </>
   );
 }
@@ -112,19 +113,16 @@ export function InviteLinkScreen(): ReactElement {
   return (
     <Screen hasBottomInset>
       <ScreenHeader title={t('join.header')} backVariant="close" />
-      <ScrollView contentContainerStyle={styles.content}>
-        {code ? (
-          <InviteLinkContent code={code} />
-        ) : (
-          <UnusableInvite message={t('join.incomplete')} />
-        )}
-      </ScrollView>
+      {code ? (
+        <InviteLinkContent code={code} />
+      ) : (
+        <UnusableInvite message={t('join.incomplete')} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   summary: {
     flexGrow: 1,
     alignItems: 'center',
@@ -133,5 +131,4 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   cover: { marginBottom: SPACING.lg },
-  actions: { gap: SPACING.sm, padding: SPACING.gutter },
 });

@@ -117,7 +117,12 @@ export function RecordingView({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'space-around', gap: SPACING.lg },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'space-around',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   readout: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xl },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: RADII.full, backgroundColor: COLORS.error },

@@ -1,4 +1,4 @@
-import type { Project } from '@couplet/domain';
+import { getFirstName, type Project } from '@couplet/domain';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
@@ -99,7 +99,7 @@ export function MemberSheets({
       />
       <ConfirmSheet
         isOpen={sheet?.kind === 'transfer'}
-        title={t('transfer.title', { name })}
+        title={t('transfer.title', { name: getFirstName(name) })}
         message={t('transfer.message')}
         confirmLabel={t('transfer.action')}
         onConfirm={confirmTransfer}

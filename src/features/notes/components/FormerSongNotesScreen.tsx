@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
+  CardListSkeleton,
   copyText,
   EmptyState,
   IconButton,
@@ -72,7 +73,10 @@ export function FormerSongNotesScreen(): ReactElement {
   return (
     <Screen hasBottomInset>
       <ScreenHeader title={t('formerSongs.title')} subtitle={t('privacy')} />
-      <LoadableView loadable={notes}>
+      <LoadableView
+        loadable={notes}
+        skeleton={<CardListSkeleton cardCount={3} cardHeight={128} />}
+      >
         {(data) =>
           data.length === 0 ? (
             <EmptyState

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Banner,
+  CardListSkeleton,
   FormScrollView,
   LoadableView,
   Screen,
@@ -34,7 +35,10 @@ export function DeleteAccountScreen(): ReactElement {
         title={t('deleteAccount.title')}
         subtitle={t('deleteAccount.warning')}
       />
-      <LoadableView loadable={projects}>
+      <LoadableView
+        loadable={projects}
+        skeleton={<CardListSkeleton cardCount={3} cardHeight={128} />}
+      >
         {(data) => (
           <FormScrollView fieldClearance={KEYBOARD_CLEARANCE}>
             <DeletionConsequences projects={data} />

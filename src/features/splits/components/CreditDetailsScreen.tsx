@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { UnsavedChangesGuard } from '@/components/navigation';
 import {
   Button,
+  CardListSkeleton,
   FormScrollView,
-  ListSkeleton,
   LoadableView,
   navigateBack,
   Screen,
@@ -109,7 +109,7 @@ export function CreditDetailsScreen(): ReactElement {
       <ScreenHeader title={t('credit.title')} />
       <LoadableView
         loadable={details}
-        skeleton={<ListSkeleton leading="none" rowCount={4} />}
+        skeleton={<CardListSkeleton cardCount={4} cardHeight={76} />}
       >
         {(data) => <CreditDetailsForm initialValues={data} />}
       </LoadableView>

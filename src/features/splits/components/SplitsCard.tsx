@@ -106,7 +106,7 @@ export function SplitsCard({ project }: { project: Project }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, marginRight: SPACING.sm },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

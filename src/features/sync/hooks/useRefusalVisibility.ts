@@ -1,24 +1,20 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { create } from 'zustand';
 
-import { defineSessionValue, useSession, type Session } from '@/lib/session';
+const useRefusalViews = create(() => ({ focusedCount: 0 }));
 
-const getRefusalViews = defineSessionValue(() => ({ focusedCount: 0 }));
+/** Returns the function that unregisters the view. */
+function registerFocusedView(): () => void {
+  useRefusalViews.setState(({ focusedCount }) => ({ focusedCount: focusedCount + 1 }));
+  return () =>
+    useRefusalViews.setState(({ focusedCount }) => ({ focusedCount: focusedCount - 1 }));
+}
 
 /** For a component that shows refused changes, so that no toast repeats them over it. */
 export function useRegisterRefusalView(): void {
-  const session = useSession();
-  useFocusEffect(
-    useCallback(() => {
-      const refusalViews = getRefusalViews(session);
-      refusalViews.focusedCount += 1;
-      return () => {
-        refusalViews.focusedCount -= 1;
-      };
-    }, [session])
-  );
+  useFocusEffect(registerFocusedView);
 }
 
-export function hasFocusedRefusalView(session: Session): boolean {
-  return getRefusalViews(session).focusedCount > 0;
+export function useIsRefusalViewFocused(): boolean {
+  return useRefusalViews(({ focusedCount }) => focusedCount > 0);
 }

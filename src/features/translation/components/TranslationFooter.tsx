@@ -96,5 +96,5 @@ export function TranslationFooter({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  ListSkeleton,
   LoadableView,
   navigateBack,
   Screen,
@@ -18,6 +17,7 @@ import { SyncBanner } from '@/features/sync';
 
 import { useSelectedTranslations } from '../hooks/useSelectedTranslations';
 import { TranslationEditor } from './TranslationEditor';
+import { TranslationSkeleton } from './TranslationSkeleton';
 
 function NoLyrics(): ReactElement {
   const { t } = useTranslation('translation');
@@ -36,7 +36,7 @@ function ProjectTranslation({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation('translation');
   const loadableLyrics = useLyricSections(project.id);
   const loadableTranslations = useSelectedTranslations(project.id);
-  const skeleton = <ListSkeleton leading="none" />;
+  const skeleton = <TranslationSkeleton />;
   return (
     <Screen>
       <ScreenHeader title={t('title')} subtitle={project.title} />

@@ -4,7 +4,13 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, PromptSheet, showToast } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  PromptSheet,
+  showToast,
+  useIsCompactWidth,
+} from '@/components/ui';
 import { useIsOnline, useSession } from '@/lib/session';
 
 import { saveVersion } from '../services/versions';
@@ -13,6 +19,7 @@ export function SaveVersionButton({ projectId }: { projectId: string }): ReactEl
   const { t } = useTranslation(['versions', 'common']);
   const session = useSession();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWidth();
   // One id for each opening of the sheet, so that a retry saves no second copy.
   const [versionId, setVersionId] = useState<string | null>(null);
 
@@ -26,13 +33,22 @@ export function SaveVersionButton({ projectId }: { projectId: string }): ReactEl
 
   return (
     <>
-      <Button
-        label={t('save.action')}
-        icon={BookmarkPlus}
-        variant="secondary"
-        size="small"
-        onPress={openSheet}
-      />
+      {isCompact ? (
+        <IconButton
+          icon={BookmarkPlus}
+          label={t('save.action')}
+          size={36}
+          onPress={openSheet}
+        />
+      ) : (
+        <Button
+          label={t('save.action')}
+          icon={BookmarkPlus}
+          variant="secondary"
+          size="small"
+          onPress={openSheet}
+        />
+      )}
       <PromptSheet
         isOpen={versionId !== null}
         onClose={() => setVersionId(null)}

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tag, Text, Touchable } from '@/components/ui';
+import { Tag, Text, Touchable, useIsCompactWidth } from '@/components/ui';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { listDetailLabels, ProjectCover } from '@/features/project';
 
@@ -19,6 +19,17 @@ export function DetailsSummary({ project }: { project: Project }): ReactElement 
   const { t } = useTranslation('project');
   const editor = useDetailsEditor(project);
   const labels = listDetailLabels(project);
+  const isCompact = useIsCompactWidth();
+  const tags = (
+    <View style={styles.tags}>
+      {labels.map((label) => (
+        <Tag key={label} label={label} tone="primary" size="regular" />
+      ))}
+      {labels.length === 0 && (
+        <Tag label={t('details.addDetails')} icon={Plus} size="regular" />
+      )}
+    </View>
+  );
 
   return (
     <View>
@@ -27,23 +38,21 @@ export function DetailsSummary({ project }: { project: Project }): ReactElement 
         style={styles.summary}
         onPress={editor.openSheet}
       >
-        <ProjectCover projectId={project.id} size={76} />
-        <View style={styles.text}>
-          <Text
-            variant={project.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}
-          >
-            {project.title}
-          </Text>
-          <View style={styles.tags}>
-            {labels.map((label) => (
-              <Tag key={label} label={label} tone="primary" size="regular" />
-            ))}
-            {labels.length === 0 && (
-              <Tag label={t('details.addDetails')} icon={Plus} size="regular" />
-            )}
+        <View style={styles.row}>
+          <ProjectCover projectId={project.id} size={isCompact ? 56 : 76} />
+          <View style={styles.text}>
+            <Text
+              variant={
+                project.title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'
+              }
+            >
+              {project.title}
+            </Text>
+            {!isCompact && tags}
           </View>
+          <PencilLine size={SIZES.icon} color={COLORS.textSecondary} />
         </View>
-        <PencilLine size={SIZES.icon} color={COLORS.textSecondary} />
+        {isCompact && tags}
       </Touchable>
       <DetailsSheet editor={editor} />
     </View>
@@ -51,12 +60,8 @@ export function DetailsSummary({ project }: { project: Project }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginBottom: SPACING.xs,
-  },
+  summary: { gap: SPACING.md, marginBottom: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 6, marginLeft: SPACING.xs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });
