@@ -42,7 +42,7 @@ export function ApprovalSheet({
       proposalId: shownProposal.id,
     });
     playHaptic('success');
-    // An agreement shows in the heading, and a toast would cover its export button.
+    // An agreement shows in the heading, so it needs no toast.
     if (status !== 'approved') {
       showToast({ message: t('approval.approved'), tone: 'success' });
     }
