@@ -1,4 +1,4 @@
-import { getFirstName, type Project } from '@couplet/domain';
+import type { Project } from '@couplet/domain';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
@@ -99,7 +99,7 @@ export function MemberSheets({
       />
       <ConfirmSheet
         isOpen={sheet?.kind === 'transfer'}
-        title={t('transfer.title', { name: getFirstName(name) })}
+        title={t('transfer.title', { name: writer.firstName })}
         message={t('transfer.message')}
         confirmLabel={t('transfer.action')}
         onConfirm={confirmTransfer}
