@@ -53,7 +53,7 @@ export async function startEmulators(
     workingDirectory,
     environment: {
       ...(await createCliEnvironment(context)),
-      JAVA_TOOL_OPTIONS: '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+      JAVA_TOOL_OPTIONS: '-Xmx1g -XX:+UseSerialGC',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
     readyPattern: /All emulators ready/,
