@@ -11,13 +11,10 @@ import {
   createProject,
   createUser,
   listStoredDocuments,
+  pressButton,
   renderApp,
   setStoredDocument,
 } from '../support/screens';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
 
 async function startRecording() {
   await pressButton('Record an idea');
