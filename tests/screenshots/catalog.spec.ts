@@ -161,6 +161,28 @@ test('details and unsynced changes', async ({ openApp }) => {
   await captureScene(page, 'catalog-refused-change');
 });
 
+test('a refusal on a screen without the sync banner', async ({ openApp }) => {
+  const { project, owner, cowriter } = await createSharedProject();
+  const page = await openApp(cowriter);
+  await getCatalogRow(page, project.title).click();
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await goOffline(page);
+  await editTitle(page, 'Porch Light');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+
+  await callAs(owner, removeMemberCallable, {
+    projectId: project.id,
+    memberId: cowriter.id,
+  });
+  await goOnline(page);
+
+  await expect(
+    page.getByRole('status').getByRole('button', { name: 'View' })
+  ).toBeVisible();
+  await captureScene(page, 'inbox-refused-change');
+});
+
 test('deleted song', async ({ openApp }) => {
   const { project, owner } = await createSharedProject({
     title: 'Paper Lanterns',

@@ -48,6 +48,7 @@ export function ListRow({
       <View style={styles.text}>
         <Text
           weight="medium"
+          align="left"
           tone={isDestructive ? 'error' : 'primary'}
           numberOfLines={2}
         >

@@ -48,6 +48,7 @@ export const LineCredit = memo(function LineCredit({
           key={id}
           variant="caption"
           weight="bold"
+          align="left"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
           style={[styles.initials, { color }]}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AvatarStack, Text } from '@/components/ui';
+import { AvatarStack, Text, useIsCompactWidth } from '@/components/ui';
 import { SIZES, SPACING } from '@/constants/theme';
 import { getWriter } from '@/features/project';
 import { SaveVersionButton } from '@/features/versions';
@@ -17,6 +17,7 @@ export function PresenceBar({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation('composition');
   const { uid } = useSession();
   const { editor } = useEditorContext();
+  const isCompact = useIsCompactWidth();
   const statuses = useStore(
     editor.presence,
     useShallow((state) =>
@@ -43,7 +44,7 @@ export function PresenceBar({ project }: { project: Project }): ReactElement {
       <Text variant="small" tone="secondary" numberOfLines={2} style={styles.summary}>
         {getSummary()}
       </Text>
-      <SaveVersionButton projectId={project.id} />
+      <SaveVersionButton projectId={project.id} isIconOnly={isCompact} />
     </View>
   );
 }

@@ -57,7 +57,7 @@ function JoinPrompt({ code, preview }: JoinPromptProps): ReactElement {
     <>
       <ScrollView contentContainerStyle={styles.summary}>
         <ProjectCover projectId={projectId} size={COVER_SIZE} style={styles.cover} />
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant="heading" align="center" numberOfLines={3}>
           {projectTitle}
         </Text>
         <Text tone="secondary" align="center">

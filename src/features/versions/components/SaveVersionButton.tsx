@@ -4,22 +4,23 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  IconButton,
-  PromptSheet,
-  showToast,
-  useIsCompactWidth,
-} from '@/components/ui';
+import { Button, IconButton, PromptSheet, showToast } from '@/components/ui';
 import { useIsOnline, useSession } from '@/lib/session';
 
 import { saveVersion } from '../services/versions';
 
-export function SaveVersionButton({ projectId }: { projectId: string }): ReactElement {
+interface SaveVersionButtonProps {
+  projectId: string;
+  isIconOnly: boolean;
+}
+
+export function SaveVersionButton({
+  projectId,
+  isIconOnly,
+}: SaveVersionButtonProps): ReactElement {
   const { t } = useTranslation(['versions', 'common']);
   const session = useSession();
   const isOnline = useIsOnline();
-  const isCompact = useIsCompactWidth();
   // One id for each opening of the sheet, so that a retry saves no second copy.
   const [versionId, setVersionId] = useState<string | null>(null);
 
@@ -33,7 +34,7 @@ export function SaveVersionButton({ projectId }: { projectId: string }): ReactEl
 
   return (
     <>
-      {isCompact ? (
+      {isIconOnly ? (
         <IconButton
           icon={BookmarkPlus}
           label={t('save.action')}

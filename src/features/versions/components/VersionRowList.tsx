@@ -27,6 +27,7 @@ function Row({ project, row }: { project: Project; row: VersionRow }): ReactElem
       <Text
         variant="caption"
         weight="bold"
+        align="left"
         aria-label={author?.displayName}
         style={[styles.initials, { color: author?.color }]}
       >

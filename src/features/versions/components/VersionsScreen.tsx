@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Divider,
@@ -14,6 +14,7 @@ import {
   LoadableView,
   Screen,
   ScreenHeader,
+  useIsCompactWidth,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { getWriter, ProjectRoute, WriterAvatar } from '@/features/project';
@@ -50,12 +51,16 @@ function VersionListRow({
 function VersionHistory({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation('versions');
   const versions = useVersions(project.id);
+  const { fontScale } = useWindowDimensions();
+  const isHeaderCrowded = useIsCompactWidth() && fontScale > 1;
   return (
     <Screen hasBottomInset>
       <ScreenHeader
         title={t('title')}
         subtitle={project.title}
-        actions={<SaveVersionButton projectId={project.id} />}
+        actions={
+          <SaveVersionButton projectId={project.id} isIconOnly={isHeaderCrowded} />
+        }
       />
       <LoadableView loadable={versions} skeleton={<ListSkeleton leading="avatar" />}>
         {(data) =>
