@@ -48,7 +48,11 @@ export function AudioMoodTab({ project }: { project: Project }): ReactElement {
   const pickers = useBoardPickers(project.id);
   const [dialog, setDialog] = useState<BoardDialog | null>(null);
   const dialogProps = { project, dialog, onChangeDialog: setDialog };
-  const { mainTrack = null, entries = [] } = getLoadedData(board) ?? {};
+  const {
+    mainTrack = null,
+    entries = [],
+    isUncached = false,
+  } = getLoadedData(board) ?? {};
 
   const header = (
     <View style={styles.header}>
@@ -71,7 +75,7 @@ export function AudioMoodTab({ project }: { project: Project }): ReactElement {
           />
         }
       />
-      {entries.length === 0 && <EmptyBoard />}
+      {entries.length === 0 && <EmptyBoard isUncached={isUncached} />}
     </View>
   );
 

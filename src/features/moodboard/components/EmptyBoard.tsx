@@ -11,7 +11,7 @@ import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 
 const ICONS = [ImageIcon, Link, StickyNote, AudioLines];
 
-export function EmptyBoard(): ReactElement {
+export function EmptyBoard({ isUncached }: { isUncached: boolean }): ReactElement {
   const { t } = useTranslation('moodboard');
   return (
     <View style={styles.container}>
@@ -21,10 +21,10 @@ export function EmptyBoard(): ReactElement {
         ))}
       </View>
       <Text variant="label" align="center">
-        {t('board.emptyTitle')}
+        {t(isUncached ? 'board.uncachedTitle' : 'board.emptyTitle')}
       </Text>
       <Text tone="secondary" align="center">
-        {t('board.emptyMessage')}
+        {t(isUncached ? 'board.uncachedMessage' : 'board.emptyMessage')}
       </Text>
     </View>
   );

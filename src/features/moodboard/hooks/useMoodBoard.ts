@@ -23,6 +23,8 @@ export interface MoodBoard {
   mainTrack: MediaAsset | null;
   /** In board order. */
   entries: BoardEntry[];
+  /** The phone is offline and has no copy of the stored items. Adding one still works. */
+  isUncached: boolean;
 }
 
 /** The main track and the board with queued changes applied. */
@@ -68,7 +70,11 @@ export function useMoodBoard({
       .filter(({ item, asset }) => item.mediaId === null || asset !== null);
     return {
       status: 'ready',
-      data: { mainTrack: assetById.get(board.mainAudioId) ?? null, entries },
+      data: {
+        mainTrack: assetById.get(board.mainAudioId) ?? null,
+        entries,
+        isUncached: isOnServer && storedItems.status === 'offline',
+      },
       isLive: storedItems.status === 'ready' && storedItems.isLive,
     };
   }, [isOnServer, mainAudioId, projectId, queuedChanges, storedAssets, storedItems, uid]);
