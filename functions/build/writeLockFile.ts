@@ -21,6 +21,7 @@ export function writeLockFile(outputDirectory: string): void {
       `--prefix=${outputDirectory}`,
       '--package-lock-only',
       '--prefer-offline',
+      '--omit-lockfile-registry-resolved',
       // The manifest's `engines` names the deployed runtime, not the one that builds.
       '--no-engine-strict',
       '--no-audit',

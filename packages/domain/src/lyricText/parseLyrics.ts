@@ -15,8 +15,8 @@ const STANZA_SEPARATOR = /^(?:[\s\p{Cf}]*|(?:[-_=*~—] ?){3,})$/u;
 /** Fewer lines than this, each followed by a blank one, can be one-line stanzas. */
 const MIN_DOUBLE_SPACED_LINE_COUNT = 6;
 
-/** The first number in a heading is 1, as in "Verse 1", "V1" and "1st verse". */
-const FIRST_NUMBER = /^\D*1(?!\d)/;
+/** The first number in a heading is 1, as in "Verse 1", "V1", "1st verse" and "Verse One". */
+const FIRST_NUMBER = /^\D*(?:1(?!\d)|\b(?:one|first|i)\b)/i;
 
 export interface ParsedSection {
   kind: SectionKind;
@@ -45,11 +45,11 @@ function removeDoubleSpacing(lines: string[]): string[] {
  */
 function isPreamble(
   sections: ParsedSection[],
-  { kind }: Heading,
+  { kind, inlineText }: Heading,
   headingLine: string
 ): boolean {
-  const opensSong =
-    kind === 'intro' || (kind === 'verse' && FIRST_NUMBER.test(headingLine));
+  const label = headingLine.slice(0, headingLine.length - inlineText.length);
+  const opensSong = kind === 'intro' || (kind === 'verse' && FIRST_NUMBER.test(label));
   const isSingleLine = sections.length === 1 && sections[0]?.lines.length === 1;
   return opensSong || isSingleLine;
 }

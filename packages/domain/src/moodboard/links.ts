@@ -11,7 +11,8 @@ const LINK_PATTERN =
   /^(https?):\/\/((?:[^\s./\\?#@:%<>]+\.)+[^\s./\\?#@:%<>]{2,})((?::\d{1,5})?(?:[/?#]\S*)?)$/i;
 
 /** A URL after other text, as a music app shares it, without the punctuation that follows it. */
-const EMBEDDED_URL_PATTERN = /[\s<(“"](https?:\/\/\S+?)[.,!?>)”"]*(?=\s|$)/gi;
+const EMBEDDED_URL_PATTERN =
+  /[\s<(“"](https?:\/\/(?:[^\s()]|\([^\s()]*\))+?)[.,!?>)”"]*(?=\s|$)/gi;
 
 /** Returns `text` itself unless it holds exactly one URL after other text. */
 function extractUrl(text: string): string {

@@ -50,7 +50,7 @@ export function EditorToolbar({
     return () => subscription.remove();
   }, [editor]);
 
-  function followHistoryStep(result: CommandResult): void {
+  function applyHistoryResult(result: CommandResult): void {
     if (result.status === 'unchanged') showToast({ message: t('toolbar.undoSkipped') });
     applyCommandResult(editor, result);
   }
@@ -75,7 +75,7 @@ export function EditorToolbar({
             tone="primary"
             label={t('toolbar.undo')}
             isDisabled={!canUndo}
-            onPress={() => followHistoryStep(undoEdit(editor.lyrics))}
+            onPress={() => applyHistoryResult(undoEdit(editor.lyrics))}
           />
           <IconButton
             icon={Redo}
@@ -83,7 +83,7 @@ export function EditorToolbar({
             tone="primary"
             label={t('toolbar.redo')}
             isDisabled={!canRedo}
-            onPress={() => followHistoryStep(redoEdit(editor.lyrics))}
+            onPress={() => applyHistoryResult(redoEdit(editor.lyrics))}
           />
           <IconButton
             icon={ListPlus}

@@ -22,7 +22,7 @@ export function LyricsFooter(): ReactElement {
           size="small"
           variant="ghost"
           icon={Scissors}
-          label={t('cutLines.title')}
+          label={t('deletedLines.title')}
           onPress={() => openSheet(editor, { type: 'deletedLines' })}
         />
         <IconButton

@@ -20,7 +20,7 @@ import { RestoreButton } from './RestoreButton';
 /** `useDeletedLines` renders on every edit, so this is mounted only while the sheet is open. */
 function DeletedLineList(props: HistoryProps): ReactElement {
   const { project, lyrics, onCommand } = props;
-  const { t } = useTranslation('lineHistory', { keyPrefix: 'cutLines' });
+  const { t } = useTranslation('lineHistory', { keyPrefix: 'deletedLines' });
   const lines = useDeletedLines(lyrics);
   const [historyLineId, setHistoryLineId] = useState<string | null>(null);
 
@@ -80,7 +80,7 @@ export function DeletedLinesSheet({
   isOpen,
   ...props
 }: HistoryProps & { isOpen: boolean }): ReactElement {
-  const { t } = useTranslation('lineHistory', { keyPrefix: 'cutLines' });
+  const { t } = useTranslation('lineHistory', { keyPrefix: 'deletedLines' });
   return (
     <Sheet
       layout="list"

@@ -217,6 +217,18 @@ describe('paste', () => {
     expect(listKinds(ana.lyrics)).toEqual(['other', 'chorus']);
   });
 
+  test('a stanza without a heading keeps the kind that the writer chose', () => {
+    const { ana } = createSong([['']]);
+    commands.setSectionKind(ana.lyrics, 's0', 'bridge');
+
+    commands.pasteSections(ana.lyrics, { lineId: 'l0', start: 0, end: 0 }, [
+      { kind: 'other', lines: ['Low Tide'], hasHeading: false },
+      CHORUS,
+    ]);
+
+    expect(listKinds(ana.lyrics)).toEqual(['bridge', 'chorus']);
+  });
+
   test('is one undo step', () => {
     const { ana } = createSong([['']]);
     commands.pasteSections(ana.lyrics, { lineId: 'l0', start: 0, end: 0 }, [

@@ -215,6 +215,19 @@ describe('deletes', () => {
     expect(server.readTexts()).toEqual([['c']]);
   });
 
+  test('deleting only a line anyway keeps its emptied section', async () => {
+    const { ana, ben, server } = createSong([['a'], ['c']]);
+    typeText(ben, 'l0', 'changed');
+    await ben.sync();
+    commands.deleteLine(ana.lyrics, 'l0');
+    await ana.sync();
+
+    commands.resolveConflict(ana.lyrics, ana.listConflicts()[0]!, 'local');
+    await ana.sync();
+
+    expect(server.readTexts()).toEqual([[], ['c']]);
+  });
+
   test("deleting a changed line anyway keeps the section of a co-writer's added line", async () => {
     const { ana, ben, server } = createSong([['a']]);
     typeText(ben, 'l0', 'changed\nadded');

@@ -81,7 +81,7 @@ function buildLocalChoice(
     ...[...lineRestores, ...rejectedGroups].map((group) =>
       replaceBaseRevs(group, (id) => remoteRevByLineId[id] ?? NO_BASE_REV)
     ),
-    ...(kind === 'deleteAgainstChange'
+    ...(kind === 'deleteAgainstChange' && entries.some((entry) => entry.isInKeptSection)
       ? buildEmptiedSectionDeletes(lyrics, lineIds)
       : []),
   ];

@@ -160,10 +160,13 @@ export function pasteSections(
     ({ id, text }) => (id === line.id ? head + tail : text).trim() === ''
   );
   const continuesSection = isSectionBlank || !firstSection.hasHeading;
-  // Verse is only the default for a stanza without a heading.
-  const hasOwnKind = firstSection.hasHeading || firstSection.kind !== 'verse';
+  // A kind that was guessed replaces only the default kind, never one that the writer chose.
+  const replacesKind =
+    firstSection.hasHeading ||
+    (firstSection.kind !== 'verse' &&
+      lyrics.getSection(line.sectionId)?.kind === 'verse');
   const kindGroups: EditGroup[] =
-    isSectionBlank && hasOwnKind
+    isSectionBlank && replacesKind
       ? [[{ type: 'section', id: line.sectionId, kind: firstSection.kind }]]
       : [];
   const inserted = continuesSection ? firstSection.lines.join('\n') : '';

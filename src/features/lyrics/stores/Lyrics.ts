@@ -157,7 +157,7 @@ export class Lyrics implements LyricsReader {
       mergeDocuments(after.stored, result),
       acknowledgeBatch(after.outbox, result)
     );
-    const keptSectionIds = listKeptSectionIds(outbox.batch, result);
+    const keptSectionIds = listKeptSectionIds(outbox.batch.groups, result);
     if (keptSectionIds.length > 0) {
       this.keptSectionIds.setState((ids) => [...ids, ...keptSectionIds], true);
     }

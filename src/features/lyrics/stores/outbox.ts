@@ -20,6 +20,8 @@ export interface OutboxEntry {
   group: EditGroup;
   /** Set on an entry that is part of a conflict. It is not sent until the writer decides. */
   rejection?: RejectionReason | RefusalReason;
+  /** Set on a rejected edit whose section the same batch failed to delete. */
+  isInKeptSection?: boolean;
 }
 
 export interface SentBatch {
@@ -199,9 +201,13 @@ export function acknowledgeBatch(outbox: Outbox, result: EditBatchResult): Outbo
       : baseRev;
   };
 
-  const rejectedEntries = groups.flatMap((group, index) => {
+  const keptSectionIds = listKeptSectionIds(groups, result);
+  const rejectedEntries = groups.flatMap((group, index): OutboxEntry[] => {
     const rejection = result.rejections[index];
-    return rejection ? [{ group, rejection }] : [];
+    const isInKeptSection = keptSectionIds.some((sectionId) =>
+      group.some(({ id }) => storedLineById.get(id)?.sectionId === sectionId)
+    );
+    return rejection ? [{ group, rejection, isInKeptSection }] : [];
   });
   const entries = [...rejectedEntries, ...outbox.entries].map((entry) => ({
     ...entry,
@@ -220,7 +226,7 @@ export function refuseBatch(outbox: Outbox, rejection: RefusalReason): Outbox {
 
 /** The sections that the batch deleted and the server kept, because a co-writer wrote in them. */
 export function listKeptSectionIds(
-  { groups }: SentBatch,
+  groups: EditGroup[],
   result: EditBatchResult
 ): string[] {
   const lastEditById = new Map(

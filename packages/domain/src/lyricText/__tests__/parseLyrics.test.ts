@@ -122,14 +122,19 @@ test('keeps the stanzas of double-spaced text together', () => {
   ]);
 });
 
-test.each(['[Verse 1]', 'V1', '1st verse', 'Intro:'])(
-  'keeps a title and credits above "%s" in a section that is no verse',
-  (heading) => {
-    const [preamble] = parseLyrics(`Low Tide\nby Odile\n\n${heading}\nGulls`);
+test.each([
+  '[Verse 1]',
+  'V1',
+  '1st verse',
+  'Verse One',
+  'Verse I',
+  'First verse',
+  'Intro:',
+])('keeps a title and credits above "%s" in a section that is no verse', (heading) => {
+  const [preamble] = parseLyrics(`Low Tide\nby Odile\n\n${heading}\nGulls`);
 
-    expect(preamble).toMatchObject({ kind: 'other', lines: ['Low Tide', 'by Odile'] });
-  }
-);
+  expect(preamble).toMatchObject({ kind: 'other', lines: ['Low Tide', 'by Odile'] });
+});
 
 test('keeps a single line above the first heading in a section that is no verse', () => {
   const [preamble] = parseLyrics('Low Tide\n\nChorus\nHaul');
@@ -137,9 +142,12 @@ test('keeps a single line above the first heading in a section that is no verse'
   expect(preamble).toMatchObject({ kind: 'other', lines: ['Low Tide'] });
 });
 
-test.each(['Chorus', 'Verse 2'])('reads a stanza above "%s" as a verse', (heading) => {
-  expect(parseLyrics(`Gulls\nRope\n\n${heading}\nHaul`)[0]?.kind).toBe('verse');
-});
+test.each(['Chorus', 'Verse 2', 'Verse II', 'Verse: I row'])(
+  'reads a stanza above "%s" as a verse',
+  (heading) => {
+    expect(parseLyrics(`Gulls\nRope\n\n${heading}\nHaul`)[0]?.kind).toBe('verse');
+  }
+);
 
 test('keeps a line of chords above its lyric', () => {
   expect(parseLyrics('Am   F\nGulls on the rope')[0]?.lines).toEqual([

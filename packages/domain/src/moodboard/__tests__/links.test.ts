@@ -8,6 +8,8 @@ test.each([
   ['música.example/@año', 'https://música.example/@año'],
   ['Listen to Low Tide: https://example.com/t/1?si=2.', 'https://example.com/t/1?si=2'],
   ['Low Tide\nhttps://example.com/t/1 #nowplaying', 'https://example.com/t/1'],
+  ['See https://example.com/Tide_(album)', 'https://example.com/Tide_(album)'],
+  ['Low Tide (https://example.com/a)', 'https://example.com/a'],
   ['<https://example.com/a>', 'https://example.com/a'],
 ])('normalizes %j', (text, expectedUrl) => {
   expect(normalizeLinkUrl(text)).toBe(expectedUrl);
