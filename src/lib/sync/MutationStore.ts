@@ -1,19 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readValues, type JsonStorage } from '@/lib/storage';
+import type { JsonStorage } from '@/lib/storage';
 
 import type { Mutation, MutationQueueState, RefusedMutation } from './mutations';
 
 const PENDING_KEY_PREFIX = 'mutations/pending/';
 const REFUSED_KEY_PREFIX = 'mutations/refused/';
 
+/** Imports no value from `@/lib/storage`, which loads MMKV: the simulation runs in plain Node. */
 function readMutations<Stored extends Mutation>(
   storage: JsonStorage,
   prefix: string
 ): Stored[] {
-  return readValues<Stored>(storage, prefix).sort(
-    (first, second) => first.sequence - second.sequence
-  );
+  return storage
+    .listKeys(prefix)
+    .flatMap((key) => storage.read<Stored>(key) ?? [])
+    .sort((first, second) => first.sequence - second.sequence);
 }
 
 function omitSequence<Stored extends Mutation>(
